@@ -1,0 +1,5 @@
+export * from './audit';
+export * from './home';
+export * from './roles';
+export * from './signIn';
+export * from './users';

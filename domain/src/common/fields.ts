@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { countOf, westernDigits } from './text';
+
+// A form parses what was typed and the server parses that result, so every schema here accepts its own output.
+
+// PostgreSQL can store neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+/** Text that may be empty. */
+export function freeText(maxLength: number, missingMessage = 'Enter this as text.'): z.ZodString {
+  return z
+    .string({ error: missingMessage })
+    .trim()
+    .max(maxLength, `Use at most ${countOf(maxLength, 'character')}.`)
+    .refine((text) => !UNSTORABLE.test(text), 'This holds a hidden character that cannot be saved. Type it again.');
+}
+
+export function requiredText(maxLength: number, missingMessage: string): z.ZodString {
+  return freeText(maxLength, missingMessage).min(1, missingMessage);
+}
+
+/** A field that may be left blank, which is stored as null. */
+export function orBlank<Output>(schema: z.ZodType<Output, string>): z.ZodType<Output | null, string | null> {
+  return z
+    .string({ error: 'Enter this as text.' })
+    .nullable()
+    .transform((text) => (text?.trim() ? text : null))
+    .pipe(schema.nullable());
+}
+
+export function idField(missingMessage = 'Choose one from the list.'): z.ZodUUID {
+  return z.uuid({ error: missingMessage }).toLowerCase();
+}
+
+export const calendarDateField = z.iso
+  .date({ error: (issue) => (issue.input ? 'Enter a date that exists.' : 'Choose a date.') })
+  .refine((date) => date >= '1900' && date < '2200', 'Enter a year from 1900 to 2199.');
+
+/** Takes 9:30, 09.30 and 0930. */
+export const clockTimeField = z
+  .string({ error: 'Enter a time such as 09:30.' })
+  .trim()
+  .overwrite((text) =>
+    westernDigits(text)
+      .replace(/^(\d\d?)[:.]?(\d\d)$/, '$1:$2')
+      .replace(/^\d:/, '0$&'),
+  )
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time such as 09:30.');
+
+export const emailField = requiredText(254, 'Enter an e-mail address.')
+  .toLowerCase()
+  .pipe(z.email('Enter an e-mail address such as name@company.com.'));
+
+/** A yes or no in a query string. */
+export const flagField = z.stringbool({ error: 'Use true or false.' });
+
+export const searchField = freeText(200);

@@ -1,0 +1,7 @@
+export * from './calendar';
+export * from './fields';
+export * from './hints';
+export * from './paging';
+export * from './problem';
+export * from './text';
+export * from './zone';
