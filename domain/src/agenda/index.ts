@@ -1,1 +1,3 @@
-export {};
+export * from './agenda';
+export * from './links';
+export * from './notices';

@@ -55,3 +55,18 @@ export const emailField = requiredText(254, 'Enter an e-mail address.')
 export const flagField = z.stringbool({ error: 'Use true or false.' });
 
 export const searchField = freeText(200);
+
+/** Forms and query strings give numbers as text. */
+export function wholeNumberField(min: number, max: number): z.ZodType<number, number | string> {
+  const message = `Enter a whole number from ${min} to ${max}.`;
+  return z
+    .union([z.number(), z.string()], message)
+    .transform((value) => westernDigits(String(value).trim()))
+    .pipe(z.string().regex(/^\d{1,9}$/, message))
+    .transform(Number)
+    .pipe(z.number().min(min, message).max(max, message));
+}
+
+export const yearField = wholeNumberField(1900, 2199);
+
+export const versionField = z.int32('Send the version of the record that you changed.');

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { wholeNumberField } from './fields';
 
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
@@ -8,15 +9,8 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-const limitMessage = `Ask for 1 to ${MAX_PAGE_SIZE} items.`;
-
 export const pageQuery = z.object({
   cursor: z.string().max(2000).optional(),
-  limit: z.coerce
-    .number(limitMessage)
-    .int(limitMessage)
-    .min(1, limitMessage)
-    .max(MAX_PAGE_SIZE, limitMessage)
-    .optional(),
+  limit: wholeNumberField(1, MAX_PAGE_SIZE).optional(),
 });
 export type PageQuery = z.output<typeof pageQuery>;

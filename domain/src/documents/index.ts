@@ -1,1 +1,3 @@
+export * from './documentRules';
+export * from './fileTypes';
 export * from './records';

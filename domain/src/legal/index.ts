@@ -1,1 +1,5 @@
-export {};
+export * from './caseRules';
+export * from './cases';
+export * from './keyDates';
+export * from './messages';
+export * from './procedures';
