@@ -1,10 +1,23 @@
-import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 
-/** Reminders are local, so the push entitlement that expo-notifications adds is taken out again. */
-const withoutPush: ConfigPlugin = (config) =>
+const withoutPushEntitlement: ConfigPlugin = (config) =>
   withEntitlementsPlist(config, (entitlements) => {
     delete entitlements.modResults['aps-environment'];
     return entitlements;
   });
+
+const withoutMessagingRegistration: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'firebase_messaging_auto_init_enabled',
+      'false',
+    );
+    return manifest;
+  });
+
+/** Reminders are local, but expo-notifications also sets the app up for Apple's and Google's push services. */
+const withoutPush: ConfigPlugin = (config) => withoutMessagingRegistration(withoutPushEntitlement(config));
 
 export default withoutPush;

@@ -1,0 +1,24 @@
+import { Platform } from 'react-native';
+import type { Files } from '../../../../types/device';
+import { download } from './download';
+import { deleteTemporaryFolders } from './folders';
+import { discardKept, openKept } from './phoneFile';
+import { pick } from './pick';
+
+const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
+
+export function createFiles(): Files {
+  // Whatever was open or shared when the app last stopped.
+  deleteTemporaryFolders();
+
+  return {
+    sources: ['files', 'photos', 'camera'],
+    imageTypes: Platform.OS === 'ios' ? [...IMAGE_TYPES, 'image/heic', 'image/tiff'] : IMAGE_TYPES,
+    handOverLabel: 'Share',
+    pick,
+    openKept,
+    discardKept,
+    download,
+    clearTemporary: async () => deleteTemporaryFolders(),
+  };
+}
