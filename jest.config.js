@@ -1,0 +1,14 @@
+// West of Greenwich, so that a calendar date which passes through UTC shows up as the wrong day.
+process.env.TZ = 'America/Toronto';
+
+module.exports = {
+  // The first render of a file also compiles React Native.
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+    setupFiles: ['<rootDir>/src/testing/setup.ts'],
+    clearMocks: true,
+  })),
+};
