@@ -21,6 +21,7 @@ export type AuditAction =
   | 'status'
   | 'assign'
   | 'done'
+  | 'reopen'
   | 'open'
   | 'export'
   | 'unlock'

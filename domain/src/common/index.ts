@@ -1,4 +1,5 @@
 export * from './calendar';
+export * from './dateText';
 export * from './fields';
 export * from './hints';
 export * from './paging';

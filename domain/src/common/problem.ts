@@ -26,7 +26,7 @@ export function refuse(problem: Problem): never {
 }
 
 /** Screens ask a rule in order to hide an action; the server enforces the same rule's answer. */
-export function enforce(problem: Problem | null): void {
+export function enforce(problem: Problem | null | undefined): void {
   if (problem) refuse(problem);
 }
 

@@ -1,1 +1,3 @@
-export {};
+export * from './auditText';
+export * from './overview';
+export * from './search';

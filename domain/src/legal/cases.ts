@@ -159,3 +159,8 @@ export type CaseQuery = z.output<typeof caseQuery>;
 
 export const lawyerQuery = pageQuery.extend({ q: searchField.optional(), withFormer: flagField.optional() });
 export type LawyerQuery = z.output<typeof lawyerQuery>;
+
+export const MAX_CACHED_CASES = 2000;
+
+/** A device names the cases in its cache, and purges those that the answer leaves out. */
+export const cachedCases = z.object({ caseIds: z.array(idField()).max(MAX_CACHED_CASES) });

@@ -22,6 +22,16 @@ export const PROVIDER_TYPE_LABELS: Record<ProviderType, string> = {
 
 export const EVERY_WEEKDAY: readonly number[] = [1, 2, 3, 4, 5, 6, 7];
 
+export const WEEKDAY_LABELS: Record<number, string> = {
+  1: 'Mon',
+  2: 'Tue',
+  3: 'Wed',
+  4: 'Thu',
+  5: 'Fri',
+  6: 'Sat',
+  7: 'Sun',
+};
+
 export interface Provider {
   id: string;
   name: string;

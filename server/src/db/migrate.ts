@@ -1,0 +1,46 @@
+import { runMigrations } from 'graphile-worker';
+import { SequelizeStorage, Umzug } from 'umzug';
+import { jobLogger } from '../jobs/jobLogger';
+import type { Services } from '../services';
+import { takeTurn } from './locks';
+import { accounts } from './migrations/001-accounts';
+import { cases } from './migrations/002-cases';
+import { medical } from './migrations/003-medical';
+import { documents } from './migrations/004-documents';
+import { audit } from './migrations/005-audit';
+import { notices } from './migrations/006-notices';
+import { openPool } from './pool';
+
+/** A released migration never changes: add another. */
+const MIGRATIONS: Record<string, string> = {
+  '001-accounts': accounts,
+  '002-cases': cases,
+  '003-medical': medical,
+  '004-documents': documents,
+  '005-audit': audit,
+  '006-notices': notices,
+};
+
+/** Processes that start together take turns, and a failed migration leaves the tables as they were. */
+export async function migrate({ db, settings, log }: Services): Promise<void> {
+  const { sequelize } = db;
+  const umzug = new Umzug({
+    migrations: Object.entries(MIGRATIONS).map(([name, statements]) => ({
+      name,
+      up: () => sequelize.query(statements),
+    })),
+    storage: new SequelizeStorage({ sequelize, tableName: 'migrations' }),
+    logger: undefined,
+  });
+
+  const pgPool = openPool(settings.databaseUrl, 2, log);
+  try {
+    await db.transaction(async () => {
+      await takeTurn(db, 'migrate');
+      await runMigrations({ pgPool, logger: jobLogger(log) });
+      await umzug.up();
+    });
+  } finally {
+    await pgPool.end();
+  }
+}

@@ -1,0 +1,37 @@
+import { closedProblem, enforce, hasRole, notFound, refuse, type Actor } from '@docketwell/domain';
+import type { Call } from '../../call';
+import type { CaseRow } from '../../db/models/legal';
+import { anyOf, sql, type Sql } from '../../db/sql';
+
+/** Which cases `c` the actor may see. Every read and write of a case, or of anything in one, goes through this. */
+export function visibleCases(actor: Actor): Sql {
+  return hasRole(actor, 'legal_officer') ? sql`true` : assignedTo(actor);
+}
+
+export function assignedTo(actor: Actor): Sql {
+  return anyOf(hasRole(actor, 'lawyer') && sql`c.lawyer_id = ${actor.id}`);
+}
+
+export async function requireCase({ db, caller }: Call, id: string): Promise<void> {
+  const found = await db.first(sql`SELECT c.id FROM cases c WHERE c.id = ${id} AND ${visibleCases(caller)}`);
+  if (!found) refuse(notFound('case'));
+}
+
+/** `which` speaks of the case `c`. Locks are taken in the order of ids, so two such calls cannot deadlock. */
+export function lockCases({ db, caller }: Call, which: Sql): Promise<CaseRow[]> {
+  const { text, values } =
+    sql`SELECT c.* FROM cases c WHERE ${which} AND ${visibleCases(caller)} ORDER BY c.id FOR NO KEY UPDATE`;
+  return db.sequelize.query(text, { bind: values, model: db.Case, mapToModel: true });
+}
+
+/** Every write inside a case starts here, so writes to one case, its closing and its reassignment take turns. */
+export async function lockCase(call: Call, id: string, thing = 'case'): Promise<CaseRow> {
+  const [legalCase] = await lockCases(call, sql`c.id = ${id}`);
+  return legalCase ?? refuse(notFound(thing));
+}
+
+export async function lockLiveCase(call: Call, id: string, thing?: string): Promise<CaseRow> {
+  const legalCase = await lockCase(call, id, thing);
+  enforce(closedProblem(legalCase));
+  return legalCase;
+}

@@ -1,0 +1,31 @@
+import { notFound, refuse, type KeyDate, type Page, type PageQuery } from '@docketwell/domain';
+import type { Call } from '../../call';
+import { sql } from '../../db/sql';
+import { readPageInTwoParts, type Order } from '../../http/paging';
+import { requireCase, visibleCases } from '../cases/scope';
+
+const select = sql`
+  SELECT k.id, k.case_id, k.procedure_id, k.source, k.procedure_kind, k.date, k.time, k.label, k.done_at FROM key_dates k`;
+
+const keys: Order<KeyDate>['keys'] = [
+  [sql`k.date`, 'date', 'date'],
+  [sql`k.id`, 'uuid', 'id'],
+];
+
+export async function readKeyDate({ db, caller }: Call, id: string): Promise<KeyDate> {
+  const found = await db.first<KeyDate>(
+    sql`${select} JOIN cases c ON c.id = k.case_id WHERE k.id = ${id} AND ${visibleCases(caller)}`,
+  );
+  return found ?? refuse(notFound('date'));
+}
+
+/** Open dates, soonest first, then the done ones, latest first. */
+export async function listKeyDates(call: Call, caseId: string, query: PageQuery): Promise<Page<KeyDate>> {
+  await requireCase(call, caseId);
+  return readPageInTwoParts(
+    call.db,
+    query,
+    { select, where: sql`k.case_id = ${caseId} AND k.done_at IS NULL`, order: { direction: 'ASC', keys } },
+    { select, where: sql`k.case_id = ${caseId} AND k.done_at IS NOT NULL`, order: { direction: 'DESC', keys } },
+  );
+}

@@ -1,0 +1,23 @@
+import { hasRole, type Actor } from '@docketwell/domain';
+import { anyOf, sql, type Sql } from '../../db/sql';
+import { APPROVER_NAME } from '../users/standing';
+
+// Everything here speaks of the request `r` and its employee `u`.
+
+export function ownLeave(actor: Actor): Sql {
+  return anyOf(hasRole(actor, 'employee') && sql`r.user_id = ${actor.id}`);
+}
+
+/** A manager keeps what they have decided, but loses a pending request when its employee stops reporting to them. */
+export function routedToCaller(actor: Actor): Sql {
+  return anyOf(
+    hasRole(actor, 'manager') &&
+      sql`r.manager_id = ${actor.id} AND (r.status <> 'Pending' OR u.manager_id = r.manager_id)`,
+  );
+}
+
+export function visibleLeave(actor: Actor): Sql {
+  return anyOf(ownLeave(actor), routedToCaller(actor));
+}
+
+export const STRANDED: Sql = sql`r.status = 'Pending' AND ${APPROVER_NAME} IS NULL`;

@@ -1,0 +1,12 @@
+import type { Caller } from '../../call';
+import { sql, type Sql } from '../../db/sql';
+
+/** How many messages of the case `c` the caller has not read. Those older than their account count as read. */
+export function unreadMessageCount({ id, createdAt }: Caller): Sql {
+  return sql`CASE WHEN c.last_message_at >= ${createdAt} THEN c.message_count - coalesce(
+    (SELECT seen.position FROM read_positions seen WHERE seen.case_id = c.id AND seen.user_id = ${id}),
+    CASE WHEN c.created_at < ${createdAt}
+      THEN (SELECT count(*)::int FROM messages m WHERE m.case_id = c.id AND m.sent_at < ${createdAt})
+      ELSE 0 END
+  ) ELSE 0 END`;
+}

@@ -1,0 +1,63 @@
+import {
+  conflict,
+  enforce,
+  notFound,
+  refuse,
+  slotFitProblem,
+  type Provider,
+  type ProviderChanges,
+  type ProviderInput,
+} from '@docketwell/domain';
+import type { Call } from '../../call';
+import { FOR_WRITING, takeTurn } from '../../db/locks';
+import type { ProviderRow } from '../../db/models/medical';
+import { searchTextOf } from '../../db/sql';
+import { createOnce } from '../../http/idempotency';
+import { audit, changeOf } from '../audit/record';
+import { hintMedicalChange } from '../users/standing';
+import { readProvider } from './presenter';
+
+/** Bookings and changes of hours take turns on this lock. */
+export async function lockProvider({ db }: Call, id: string): Promise<ProviderRow> {
+  return (await db.Provider.findByPk(id, FOR_WRITING)) ?? refuse(notFound('provider'));
+}
+
+/** Name and city tell providers apart, for employees and for imports. */
+async function saveProvider(call: Call, provider: ProviderRow): Promise<void> {
+  enforce(slotFitProblem(provider));
+  provider.searchText = searchTextOf(provider.name, provider.city);
+
+  await takeTurn(call.db, 'providers');
+  const twin = await call.db.Provider.findOne({ where: { searchText: provider.searchText } });
+  if (twin && twin.id !== provider.id)
+    refuse(conflict('provider_exists', 'This city already has a provider of that name.', 'name'));
+  await provider.save();
+  await hintMedicalChange(call, []);
+}
+
+export async function addProvider(call: Call, input: ProviderInput): Promise<Provider> {
+  const id = await createOnce(call, call.db.Provider, async () => {
+    const provider = call.db.Provider.build({ ...input, searchText: '', idempotencyKey: call.idempotencyKey });
+    await saveProvider(call, provider);
+    await audit(call, { entity: 'provider', entityId: provider.id, action: 'create', after: input });
+    return provider;
+  });
+  return readProvider(call, id);
+}
+
+export async function editProvider(call: Call, id: string, changes: ProviderChanges): Promise<Provider> {
+  await call.db.transaction(async () => {
+    const provider = await lockProvider(call, id);
+    const change = changeOf(provider, changes);
+    if (!change) return;
+    await saveProvider(call, provider.set(changes));
+    await audit(call, {
+      entity: 'provider',
+      entityId: id,
+      action: 'update',
+      ...change,
+      after: { name: provider.name, ...change.after },
+    });
+  });
+  return readProvider(call, id);
+}

@@ -1,0 +1,38 @@
+import { notFound, refuse, SIGNED_OUT, type Role } from '@docketwell/domain';
+import type { Call } from '../../call';
+import { FOR_WRITING } from '../../db/locks';
+import type { UserRow } from '../../db/models/accounts';
+import type { Queries } from '../../db/queries';
+import { raw, sql, type Sql } from '../../db/sql';
+
+/** The user under this alias is active and holds the role. The role is written out so that partial indexes match. */
+export function actingAs(alias: string, role: Role): Sql {
+  return raw(`(${alias}.active AND ${alias}.roles @> '{${role}}')`);
+}
+
+/** The name of the active manager who approves the leave of user `u`, or null. */
+export const APPROVER_NAME: Sql = sql`(
+  SELECT approver.full_name FROM users approver WHERE approver.id = u.manager_id AND ${actingAs('approver', 'manager')})`;
+
+export const EMPLOYEE_WITHOUT_MANAGER: Sql = sql`${actingAs('u', 'employee')} AND ${APPROVER_NAME} IS NULL`;
+
+export async function idsActingAs(db: Queries, role: Role): Promise<string[]> {
+  const users = await db.all<{ id: string }>(sql`SELECT u.id FROM users u WHERE ${actingAs('u', role)}`);
+  return users.map(({ id }) => id);
+}
+
+/** Changes to a person's account, benefits, bookings and leave all start here, so they take turns. */
+export async function lockUser({ db }: Call, id: string): Promise<UserRow> {
+  return (await db.User.findByPk(id, FOR_WRITING)) ?? refuse(notFound('user'));
+}
+
+/** Also catches a deactivation that committed after the request was let in. */
+export async function lockCaller(call: Call): Promise<UserRow> {
+  const user = await lockUser(call, call.caller.id);
+  return user.active ? user : refuse(SIGNED_OUT);
+}
+
+/** Tells these people, and the admins, to read their medical screens again. */
+export async function hintMedicalChange({ db, live }: Call, userIds: readonly string[]): Promise<void> {
+  live.hint([...userIds, ...(await idsActingAs(db, 'admin'))], { topic: 'medical' });
+}

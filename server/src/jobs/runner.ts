@@ -1,0 +1,44 @@
+import { run, type TaskList } from 'graphile-worker';
+import type { Runtime } from '../call';
+import { openPool } from '../db/pool';
+import { dropExpiredSessions } from '../features/auth/sessions';
+import { queueMorningDigests } from '../features/notices/digest';
+import { dropOldNotices } from '../features/notices/inbox';
+import { jobLogger } from './jobLogger';
+import type { JobPayloads } from './queue';
+
+type Tasks = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void> };
+
+// The crontab is in UTC, so the digest looks often and decides by the organization's clock.
+const CRONTAB = `
+*/15 * * * * queue_digests
+17 * * * * tidy_up
+`;
+
+/** Resolves with the function that stops the runner. A failed job is retried, ever more slowly, for days. */
+export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> {
+  const tasks: Tasks = {
+    send_mail: (mail) => runtime.mailer.send(mail),
+  };
+
+  const pgPool = openPool(runtime.settings.databaseUrl, 4, runtime.log);
+  const runner = await run({
+    pgPool,
+    concurrency: 3,
+    noHandleSignals: true,
+    logger: jobLogger(runtime.log),
+    crontab: CRONTAB,
+    taskList: {
+      ...(tasks as TaskList),
+      queue_digests: () => queueMorningDigests(runtime),
+      async tidy_up() {
+        await Promise.all([runtime.files.sweep(), dropExpiredSessions(runtime), dropOldNotices(runtime)]);
+      },
+    },
+  });
+
+  return async () => {
+    await runner.stop();
+    await pgPool.end();
+  };
+}
