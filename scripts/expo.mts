@@ -6,12 +6,14 @@ const require = createRequire(import.meta.url);
 
 export const EXPO_CLI: string = require.resolve('expo/bin/cli');
 
-/** Keeps Expo's command line from calling its services, announcing itself on the network or opening a browser. */
+/** Runs Expo's command line without an account, telemetry, network discovery or a browser window. */
 export const EXPO_ENV = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
   BROWSER: 'none',
+  // Or it writes a tsconfig.json into dev/.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
 } as const;
 
 const PDF_ASSETS = ['legacy/build/pdf.worker.min.mjs', 'cmaps', 'iccs', 'standard_fonts', 'wasm', 'LICENSE'];
