@@ -26,7 +26,6 @@ export default defineConfig(
   expo,
   {
     rules: {
-      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       // The type checker does the work of these, and faster.
       'import/namespace': 'off',
       'import/default': 'off',
