@@ -42,10 +42,13 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // Services are closures, and none of them uses `this`.
+      '@typescript-eslint/unbound-method': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones }],
       'no-empty': 'error',
       'no-restricted-globals': ['error', '__DEV__'],
     },
   },
+  { files: ['{domain,server,bench,e2e}/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 );
