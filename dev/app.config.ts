@@ -1,13 +1,14 @@
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import path from 'node:path';
 
 /** Only what the bundler needs. A development build takes its native settings from the root's config. */
-const config: ExpoConfig = {
-  name: 'Docketwell',
-  slug: 'docketwell',
-  scheme: 'docketwell',
-  platforms: ['ios', 'android', 'web'],
-  userInterfaceStyle: 'automatic',
-  web: { output: 'single', lang: 'en', favicon: '../assets/favicon.png' },
-};
-
-export default config;
+export default function configure({ projectRoot }: ConfigContext): ExpoConfig {
+  return {
+    name: 'Docketwell',
+    slug: 'docketwell',
+    scheme: 'docketwell',
+    platforms: ['ios', 'android', 'web'],
+    userInterfaceStyle: 'automatic',
+    web: { output: 'single', lang: 'en', favicon: path.resolve(projectRoot, '../assets/favicon.png') },
+  };
+}
