@@ -15,6 +15,7 @@ import {
   type CodeAnswer,
   type CodeRequest,
   type Problem,
+  type SignedIn,
 } from '@docketwell/domain';
 import { todayFor } from '../../call';
 import { FOR_WRITING } from '../../db/locks';
@@ -109,10 +110,14 @@ export async function sendCode(services: Services, { email }: CodeRequest): Prom
   }
 }
 
-/** Resolves with the id of the user whose code this is. */
-export async function checkCode(services: Services, { email, code }: CodeAnswer): Promise<string> {
+/** `admit` runs under the user's lock, so a change that ends their sessions cannot miss the one that it starts. */
+export async function redeemCode(
+  services: Services,
+  { email, code }: CodeAnswer,
+  admit: (userId: string) => Promise<SignedIn>,
+): Promise<SignedIn> {
   // A wrong guess must be counted, so it is refused only after its transaction has committed.
-  const userId = await services.db.transaction(async () => {
+  const signedIn = await services.db.transaction(async () => {
     const now = services.clock();
     const gate = await lockGate(services, email);
     if (!gate) return null;
@@ -121,7 +126,7 @@ export async function checkCode(services: Services, { email, code }: CodeAnswer)
     const fresh = now.getTime() < unusedCodeSentMs(gate) + CODE_LIFE_MINUTES * MINUTE_MS;
     if (fresh && sameSecret(hashCode(services, email, code), gate.codeHash ?? '')) {
       await gate.update({ codeHash: null, wrongGuesses: 0, unusedCodes: gate.unusedCodes - 1 });
-      return gate.userId;
+      return admit(gate.userId);
     }
 
     gate.wrongGuesses += 1;
@@ -131,7 +136,7 @@ export async function checkCode(services: Services, { email, code }: CodeAnswer)
     await gate.save();
     return null;
   });
-  return userId ?? refuse(WRONG_CODE);
+  return signedIn ?? refuse(WRONG_CODE);
 }
 
 /** Whether the user `u` is locked by wrong codes or paused by unused ones. */

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Runtime } from '../../call';
 import { publicRoute, route, type Input, type Route } from '../../http/route';
 import { readMe } from '../users/presenter';
-import { checkCode, sendCode } from './codes';
+import { redeemCode, sendCode } from './codes';
 import { endSession, IDLE_LIMIT_MS, refreshSession, startSession, type Client } from './sessions';
 
 const COOKIE = 'docketwell_refresh';
@@ -39,8 +39,10 @@ export const authRoutes: Route[] = [
   }),
 
   publicRoute('POST /auth/verify', async (runtime, input) => {
-    const userId = await checkCode(runtime, input.body(codeAnswer));
-    return handOverTokens(runtime, input, await startSession(runtime, userId, clientOf(input)));
+    const signedIn = await redeemCode(runtime, input.body(codeAnswer), (userId) =>
+      startSession(runtime, userId, clientOf(input)),
+    );
+    return handOverTokens(runtime, input, signedIn);
   }),
 
   publicRoute('POST /auth/refresh', async (runtime, input) =>

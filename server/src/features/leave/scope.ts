@@ -8,11 +8,11 @@ export function ownLeave(actor: Actor): Sql {
   return anyOf(hasRole(actor, 'employee') && sql`r.user_id = ${actor.id}`);
 }
 
-/** A manager keeps what they have decided, but loses a pending request when its employee stops reporting to them. */
+/** A manager keeps what they have decided, but loses any other request when its employee stops reporting to them. */
 export function routedToCaller(actor: Actor): Sql {
   return anyOf(
     hasRole(actor, 'manager') &&
-      sql`r.manager_id = ${actor.id} AND (r.status <> 'Pending' OR u.manager_id = r.manager_id)`,
+      sql`r.manager_id = ${actor.id} AND (r.decided_at IS NOT NULL OR u.manager_id = r.manager_id)`,
   );
 }
 

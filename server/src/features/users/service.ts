@@ -1,7 +1,9 @@
 import {
+  actsAs,
   conflict,
   EMAIL_TAKEN,
   enforce,
+  forbidden,
   lastAdminProblem,
   managerProblem,
   refuse,
@@ -9,7 +11,7 @@ import {
   type UserChanges,
   type UserInput,
 } from '@docketwell/domain';
-import type { Call } from '../../call';
+import type { Call, Caller } from '../../call';
 import { takeTurn } from '../../db/locks';
 import type { UserRow } from '../../db/models/accounts';
 import { searchTextOf } from '../../db/sql';
@@ -21,9 +23,14 @@ import { announceNewUsers, followUserChange, mailInvitations } from './consequen
 import { readUser } from './presenter';
 import { idsActingAs, lockUser } from './standing';
 
-/** Account changes take turns, so that two of them cannot each count on the other's admin or e-mail. */
-export function lockAccounts({ db }: Services): Promise<void> {
-  return takeTurn(db, 'accounts');
+/**
+ * Admins' changes to accounts and benefits, and those that touch many people, take this turn before any row lock.
+ * So two of them can neither deadlock nor each count on the other's admin or e-mail.
+ */
+export async function lockAccounts({ db, caller }: Services & { caller?: Caller }): Promise<void> {
+  await takeTurn(db, 'accounts');
+  // An admin whose request waited behind their own removal could otherwise undo it.
+  if (caller && !actsAs(await db.User.findByPk(caller.id), 'admin')) refuse(forbidden());
 }
 
 async function checkReferences(

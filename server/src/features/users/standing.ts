@@ -16,9 +16,14 @@ export const APPROVER_NAME: Sql = sql`(
 
 export const EMPLOYEE_WITHOUT_MANAGER: Sql = sql`${actingAs('u', 'employee')} AND ${APPROVER_NAME} IS NULL`;
 
-export async function idsActingAs(db: Queries, role: Role): Promise<string[]> {
-  const users = await db.all<{ id: string }>(sql`SELECT u.id FROM users u WHERE ${actingAs('u', role)}`);
+/** `where` speaks of the user `u`. */
+export async function idsOfUsers(db: Queries, where: Sql): Promise<string[]> {
+  const users = await db.all<{ id: string }>(sql`SELECT u.id FROM users u WHERE ${where}`);
   return users.map(({ id }) => id);
+}
+
+export function idsActingAs(db: Queries, role: Role): Promise<string[]> {
+  return idsOfUsers(db, actingAs('u', role));
 }
 
 /** Changes to a person's account, benefits, bookings and leave all start here, so they take turns. */
