@@ -1,5 +1,5 @@
-// Accents, Arabic vowel signs and hamza marks, the tatweel, and invisible direction marks.
-const IGNORED = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u0640|[\u200b-\u200f]/g;
+// Accents, Arabic vowel signs and hamza marks, the tatweel, soft hyphens, and invisible direction marks.
+const IGNORED = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u0640|[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 const VARIANTS: Record<string, string> = {
   ٱ: 'ا',

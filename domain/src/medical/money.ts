@@ -23,6 +23,10 @@ export function toMoney(amount: string, currency: string | null): Money {
   return new Big(amount).toFixed(decimalsOf(currency));
 }
 
+export function fitsCurrency(amount: string, currency: string): boolean {
+  return new Big(amount).eq(toMoney(amount, currency));
+}
+
 export function moneyLeft(limit: Money, used: Money, currency: string): Money {
   const left = new Big(limit).minus(used);
   return toMoney(left.gt(0) ? left.toFixed() : '0', currency);
@@ -42,9 +46,17 @@ export function formatMoney(amount: Money, currency: string | null): string {
 
 const PLAIN = /^(\d*)(?:\.(\d*))?$/;
 const DECIMAL_COMMA = /^(\d*),(\d*)$/;
-// The two-digit groups are India's.
-const GROUPED_WITH_POINT = /^([1-9]\d{0,2}(?:[, '’]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d*))?$/;
-const GROUPED_WITH_COMMA = /^([1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d*))?$/;
+// One amount groups with one mark, so the comma in 1 200,500 starts decimals. The two-digit groups are India's.
+const GROUPED_WITH_POINT = /^([1-9]\d{0,2}(?:(?:,\d{3})+|(?: \d{3})+)|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d*))?$/;
+const GROUPED_WITH_COMMA = /^([1-9]\d{0,2}(?:(?:\.\d{3})+|(?: \d{3})+))(?:,(\d*))?$/;
+
+/** CAD, CA$ and $ all name the Canadian dollar. */
+function namesCurrency(mark: string, currency: string | null): boolean {
+  const sign = formatMoney('0', currency)
+    .replace(/[\d.\s]/g, '')
+    .toUpperCase();
+  return [currency, sign, sign.replace(/^[A-Z]+/, '')].includes(mark.replaceAll(' ', ''));
+}
 
 export type AmountReading = { amount: Money; problem?: never } | { amount?: never; problem: string };
 
@@ -53,11 +65,10 @@ export function readAmount(typed: string, currency: string | null): AmountReadin
   const decimals = decimalsOf(currency);
   const text = westernDigits(typed)
     .toUpperCase()
-    .replace(currency ?? '', '')
-    .replace(/[$€£¥₹]/, (sign) => (formatMoney('0', currency).includes(sign) ? '' : sign))
     .replaceAll('٫', '.')
-    .replace(/[\s٬]+/g, ' ')
-    .trim();
+    .replace(/[\s٬'’]+/g, ' ')
+    .trim()
+    .replace(/^[^\d.,]+|[^\d.,]+$/g, (mark) => (namesCurrency(mark, currency) ? '' : mark));
 
   // A point before three digits is the stored form of a three-decimal currency; elsewhere a comma there groups thousands.
   const doubtfulSeparator = decimals >= 3 ? ',' : '.';

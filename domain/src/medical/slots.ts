@@ -45,16 +45,29 @@ export interface Timetable {
   now: Date;
 }
 
+function closingMs(date: CalendarDate, closes: ClockTime, timeZone: string): number {
+  function isClosedAt(ms: number): boolean {
+    const clock = wallClock(new Date(ms), timeZone);
+    return `${clock.date} ${clock.time}` >= `${date} ${closes}`;
+  }
+  const stated =
+    closes === END_OF_DAY ? instantAt(plusDays(date, 1), '00:00', timeZone) : instantAt(date, closes, timeZone);
+
+  // When the clocks jump over the closing time, the provider closes at the jump.
+  let closing = stated.getTime();
+  while (isClosedAt(closing - MINUTE_MS)) closing -= MINUTE_MS;
+  return closing;
+}
+
 /** Steps are in elapsed time, so slots neither overlap nor change length when the clocks change. */
 export function offeredSpans({ provider, timeZone, now }: Timetable, date: CalendarDate): Span[] {
   if (!provider.openWeekdays.includes(weekdayOf(date))) return [];
   const { opens, closes } = openingTimes(provider.openHours);
-  const closing =
-    closes === END_OF_DAY ? instantAt(plusDays(date, 1), '00:00', timeZone) : instantAt(date, closes, timeZone);
+  const closing = closingMs(date, closes, timeZone);
   const step = provider.slotMinutes * MINUTE_MS;
 
   const spans: Span[] = [];
-  for (let start = instantAt(date, opens, timeZone).getTime(); start + step <= closing.getTime(); start += step) {
+  for (let start = instantAt(date, opens, timeZone).getTime(); start + step <= closing; start += step) {
     if (start > now.getTime()) spans.push({ start: new Date(start), end: new Date(start + step) });
   }
   return spans;
