@@ -10,7 +10,7 @@ import {
   type Problem,
 } from '../common';
 import type { Appointment } from './appointments';
-import { amountOrIssue, currencyField, moneyLeft, toMoney, typedAmountField, type Money } from './money';
+import { amountOrIssue, currencyField, fitsCurrency, moneyLeft, toMoney, typedAmountField, type Money } from './money';
 
 export interface Benefit {
   id: string;
@@ -83,6 +83,18 @@ export function benefitChangeProblem(current: BenefitUse & { currency: string },
     return conflict('currency_in_use', message, 'currency');
   }
   return null;
+}
+
+/** A cost recorded while its employee had no benefit, with the currency that it is about to get. */
+export interface EarlierCost {
+  userName: string;
+  cost: string;
+  currency: string;
+}
+
+export function earlierCostProblem({ userName, cost, currency }: EarlierCost): Problem | null {
+  const message = `${userName} has a cost with decimals in this year, and ${currency} has none. Correct that cost first.`;
+  return fitsCurrency(cost, currency) ? null : conflict('currency_in_use', message, 'currency');
 }
 
 export const summaryQuery = z.object({ year: yearField.optional() });

@@ -24,17 +24,20 @@ export async function bookAppointment(call: Call, { providerId, start, reason }:
   const id = await createOnce(call, db.Appointment, async () => {
     const { id: userId } = await lockCaller(call);
     const provider = await lockProvider(call, providerId);
+    const retried = await db.Appointment.findOne({
+      where: { userId, providerId, start: new Date(start), status: 'Booked' },
+    });
+    if (retried) return retried;
+
     if (!provider.active) refuse(PROVIDER_INACTIVE);
     const span =
       offeredSpanAt({ provider, timeZone: settings.timeZone, now: clock() }, new Date(start)) ??
       refuse(SLOT_NOT_OFFERED);
 
-    const clashes = await db.all<Pick<Appointment, 'id' | 'userId' | 'providerId' | 'start'>>(sql`
-      SELECT a.id, a.user_id, a.provider_id, a.start FROM appointments a
+    const clashes = await db.all<{ providerId: string }>(sql`
+      SELECT a.provider_id FROM appointments a
       WHERE (a.provider_id = ${providerId} OR a.user_id = ${userId}) AND ${bookedDuring(span)}`);
-    const atProvider = clashes.find((clash) => clash.providerId === providerId);
-    const isRetry = atProvider?.userId === userId && atProvider.start === span.start.toISOString();
-    if (isRetry) return atProvider;
+    const atProvider = clashes.some((clash) => clash.providerId === providerId);
     if (clashes.length > 0) refuse(atProvider ? SLOT_TAKEN : OWN_OVERLAP);
 
     const local = wallClock(span.start, settings.timeZone);

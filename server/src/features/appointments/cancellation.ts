@@ -4,7 +4,6 @@ import type { Call } from '../../call';
 import type { AppointmentRow } from '../../db/models/medical';
 import { audit } from '../audit/record';
 import { mailNotice, notify } from '../notices/notify';
-import { lockProvider } from '../providers/service';
 import { hintMedicalChange } from '../users/standing';
 import { readAppointment } from './presenter';
 import { lockAppointment } from './scope';
@@ -54,11 +53,4 @@ export function cancelUpcomingAppointments(
   of: { userId: string } | { providerId: string },
 ): Promise<number> {
   return cancelBooked(call, { ...of, start: { [Op.gt]: call.clock() } });
-}
-
-export function cancelProviderBookings(call: Call, providerId: string): Promise<{ cancelled: number }> {
-  return call.db.transaction(async () => {
-    await lockProvider(call, providerId);
-    return { cancelled: await cancelUpcomingAppointments(call, { providerId }) };
-  });
 }

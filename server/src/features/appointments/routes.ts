@@ -1,9 +1,10 @@
 import { appointmentQuery, bookingInput } from '@docketwell/domain';
 import { createRoute, route, type Route } from '../../http/route';
 import { bookAppointment } from './booking';
-import { cancelAppointment, cancelProviderBookings } from './cancellation';
+import { cancelAppointment } from './cancellation';
 import { recordOutcome } from './outcomes';
 import { listAllAppointments, listOwnAppointments, readAppointment } from './presenter';
+import { cancelProviderBookings } from './providerClosure';
 
 export const appointmentRoutes: Route[] = [
   route('GET /appointments', ['employee'], (call, { query }) => listOwnAppointments(call, query(appointmentQuery))),

@@ -1,15 +1,17 @@
 import {
   benefitChangeProblem,
+  earlierCostProblem,
   enforce,
   toMoney,
   type Benefit,
   type BenefitCopyPlan,
   type BenefitInput,
+  type EarlierCost,
 } from '@docketwell/domain';
 import type { Call } from '../../call';
-import { takeTurn } from '../../db/locks';
 import { sql, type Sql } from '../../db/sql';
 import { audit, changeOf } from '../audit/record';
+import { lockAccounts } from '../users/service';
 import { actingAs, hintMedicalChange, lockUser } from '../users/standing';
 import { employeeWithoutBenefit } from './presenter';
 import { readBenefitInUse } from './usage';
@@ -18,10 +20,19 @@ function valuesOf({ insuranceLimit, currency, sickDaysAllowed }: BenefitInput): 
   return { insuranceLimit: toMoney(insuranceLimit, currency), currency, sickDaysAllowed };
 }
 
+/** Call it with the benefits just created: costs recorded before them now take their currency. */
+export async function checkEarlierCosts({ db }: Call, benefitIds: readonly string[]): Promise<void> {
+  const costs = await db.all<EarlierCost>(sql`
+    SELECT a.cost, b.currency, u.full_name AS user_name
+    FROM benefits b JOIN users u ON u.id = b.user_id JOIN appointments a ON a.user_id = b.user_id AND a.year = b.year
+    WHERE b.id = ANY (${benefitIds}) AND a.cost IS NOT NULL`);
+  for (const cost of costs) enforce(earlierCostProblem(cost));
+}
+
 export function setBenefit(call: Call, userId: string, year: number, input: BenefitInput): Promise<Benefit> {
   const { db } = call;
   return db.transaction(async () => {
-    await takeTurn(db, 'benefits');
+    await lockAccounts(call);
     const { fullName } = await lockUser(call, userId);
     const current = await readBenefitInUse(db, userId, year);
     const id = current?.id ?? (await db.Benefit.create({ ...input, userId, year })).id;
@@ -34,6 +45,7 @@ export function setBenefit(call: Call, userId: string, year: number, input: Bene
       if (change)
         await audit(call, { ...entry, action: 'update', before: change.before, after: { year, ...change.after } });
     } else {
+      await checkEarlierCosts(call, [id]);
       await audit(call, { ...entry, action: 'create', after: { year, ...input } });
     }
     await hintMedicalChange(call, [userId]);
@@ -44,11 +56,15 @@ export function setBenefit(call: Call, userId: string, year: number, input: Bene
 /** `source` selects limit, currency and days from users `u`. A benefit that exists is never touched, so a repeat does nothing. */
 function grantToThoseWithout(call: Call, year: number, source: Sql): Promise<{ created: number }> {
   return call.db.transaction(async () => {
-    await takeTurn(call.db, 'benefits');
+    await lockAccounts(call);
     const granted = await call.db.all<Benefit>(sql`
       INSERT INTO benefits (id, user_id, year, insurance_limit, currency, sick_days_allowed)
       SELECT gen_random_uuid(), u.id, ${year}::int, ${source} WHERE ${employeeWithoutBenefit(year)}
       RETURNING *`);
+    await checkEarlierCosts(
+      call,
+      granted.map(({ id }) => id),
+    );
     await audit(
       call,
       granted.map((benefit) => ({

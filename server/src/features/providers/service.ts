@@ -22,12 +22,16 @@ export async function lockProvider({ db }: Call, id: string): Promise<ProviderRo
   return (await db.Provider.findByPk(id, FOR_WRITING)) ?? refuse(notFound('provider'));
 }
 
+/** Changes to the list take this turn before any provider's own lock, so that two cannot take the same name. */
+export function lockProviderList({ db }: Call): Promise<void> {
+  return takeTurn(db, 'providers');
+}
+
 /** Name and city tell providers apart, for employees and for imports. */
 async function saveProvider(call: Call, provider: ProviderRow): Promise<void> {
   enforce(slotFitProblem(provider));
   provider.searchText = searchTextOf(provider.name, provider.city);
 
-  await takeTurn(call.db, 'providers');
   const twin = await call.db.Provider.findOne({ where: { searchText: provider.searchText } });
   if (twin && twin.id !== provider.id)
     refuse(conflict('provider_exists', 'This city already has a provider of that name.', 'name'));
@@ -37,6 +41,7 @@ async function saveProvider(call: Call, provider: ProviderRow): Promise<void> {
 
 export async function addProvider(call: Call, input: ProviderInput): Promise<Provider> {
   const id = await createOnce(call, call.db.Provider, async () => {
+    await lockProviderList(call);
     const provider = call.db.Provider.build({ ...input, searchText: '', idempotencyKey: call.idempotencyKey });
     await saveProvider(call, provider);
     await audit(call, { entity: 'provider', entityId: provider.id, action: 'create', after: input });
@@ -47,6 +52,7 @@ export async function addProvider(call: Call, input: ProviderInput): Promise<Pro
 
 export async function editProvider(call: Call, id: string, changes: ProviderChanges): Promise<Provider> {
   await call.db.transaction(async () => {
+    await lockProviderList(call);
     const provider = await lockProvider(call, id);
     const change = changeOf(provider, changes);
     if (!change) return;
