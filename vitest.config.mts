@@ -5,6 +5,8 @@ export default defineConfig({
     include: ['{domain,server,dev}/**/*.test.ts'],
     // Each test file runs a server of its own, and a default PostgreSQL takes 100 connections.
     maxWorkers: 3,
+    // The server forks its text reader, which inherits this and so runs from source.
+    execArgv: ['--import', 'tsx'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

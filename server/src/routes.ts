@@ -10,8 +10,10 @@ import { keyDateRoutes } from './features/key-dates/routes';
 import { leaveRoutes } from './features/leave/routes';
 import { messageRoutes } from './features/messages/routes';
 import { noticeRoutes } from './features/notices/routes';
+import { overviewRoutes } from './features/overview/routes';
 import { procedureRoutes } from './features/procedures/routes';
 import { providerRoutes } from './features/providers/routes';
+import { searchRoutes } from './features/search/routes';
 import { userRoutes } from './features/users/routes';
 import { healthRoute } from './http/health';
 import type { Route } from './http/route';
@@ -27,6 +29,8 @@ export const ROUTES: readonly Route[] = [
   ...keyDateRoutes,
   ...messageRoutes,
   ...documentRoutes,
+  ...searchRoutes,
+  ...overviewRoutes,
   ...benefitRoutes,
   ...providerRoutes,
   ...appointmentRoutes,

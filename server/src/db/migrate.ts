@@ -9,6 +9,7 @@ import { medical } from './migrations/003-medical';
 import { documents } from './migrations/004-documents';
 import { audit } from './migrations/005-audit';
 import { notices } from './migrations/006-notices';
+import { search } from './migrations/007-search';
 import { openPool } from './pool';
 
 /** A released migration never changes: add another. */
@@ -19,6 +20,7 @@ const MIGRATIONS: Record<string, string> = {
   '004-documents': documents,
   '005-audit': audit,
   '006-notices': notices,
+  '007-search': search,
 };
 
 /** Processes that start together take turns, and a failed migration leaves the tables as they were. */

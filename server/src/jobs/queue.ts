@@ -4,7 +4,11 @@ import type { Mail } from '../services/mailer';
 
 export interface JobPayloads {
   send_mail: Mail;
+  index_document: { id: string };
 }
+
+/** The lower number runs first, so a pile of uploads does not hold mail back. */
+const PRIORITIES: Record<keyof JobPayloads, number> = { send_mail: 0, index_document: 1 };
 
 /** Joins the open transaction, so a change that rolls back leaves no job behind. */
 export async function addJobs<Name extends keyof JobPayloads>(
@@ -17,7 +21,7 @@ export async function addJobs<Name extends keyof JobPayloads>(
     SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
       SELECT json_populate_recordset(
         NULL::graphile_worker.job_spec,
-        ${JSON.stringify(payloads.map((payload) => ({ identifier: name, payload })))}
+        ${JSON.stringify(payloads.map((payload) => ({ identifier: name, priority: PRIORITIES[name], payload })))}
       )
     ))`);
 }

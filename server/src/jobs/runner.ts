@@ -4,6 +4,7 @@ import { openPool } from '../db/pool';
 import { dropExpiredSessions } from '../features/auth/sessions';
 import { queueMorningDigests } from '../features/notices/digest';
 import { dropOldNotices } from '../features/notices/inbox';
+import { indexDocumentText } from '../features/search/documentText';
 import { jobLogger } from './jobLogger';
 import type { JobPayloads } from './queue';
 
@@ -19,6 +20,7 @@ const CRONTAB = `
 export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> {
   const tasks: Tasks = {
     send_mail: (mail) => runtime.mailer.send(mail),
+    index_document: ({ id }) => indexDocumentText(runtime, id),
   };
 
   const pgPool = openPool(runtime.settings.databaseUrl, 4, runtime.log);

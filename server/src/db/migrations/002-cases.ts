@@ -36,6 +36,8 @@ CREATE INDEX cases_by_status ON cases (status, updated_at, id);
 CREATE INDEX cases_by_lawyer ON cases (lawyer_id, updated_at, id);
 CREATE INDEX cases_by_next_action ON cases (lawyer_id, next_action_date, id) WHERE next_action_date IS NOT NULL;
 CREATE INDEX cases_by_due_date ON cases (due_date) WHERE due_date IS NOT NULL;
+CREATE INDEX cases_by_opening ON cases (opened_on);
+CREATE INDEX cases_by_closing ON cases (closed_on) WHERE closed_on IS NOT NULL;
 CREATE INDEX cases_search ON cases USING gin (search_text gin_trgm_ops);
 
 CREATE TABLE procedures (

@@ -19,7 +19,7 @@ export async function countCasesByStatus(call: Call, filter: CaseFilter): Promis
   return Object.fromEntries(counts) as CaseCounts;
 }
 
-const countOfCases = (where: Sql): Sql => sql`(SELECT count(*)::int FROM cases c WHERE ${where})`;
+export const countOfCases = (where: Sql): Sql => sql`(SELECT count(*)::int FROM cases c WHERE ${where})`;
 
 function overdueAndUnread(call: Call, mine: boolean): Sql {
   return sql`

@@ -3,9 +3,18 @@ import type { Call } from '../../call';
 import type { CaseRow } from '../../db/models/legal';
 import { anyOf, sql, type Sql } from '../../db/sql';
 
+const seesEveryCase = (actor: Actor): boolean => hasRole(actor, 'legal_officer');
+
 /** Which cases `c` the actor may see. Every read and write of a case, or of anything in one, goes through this. */
 export function visibleCases(actor: Actor): Sql {
-  return hasRole(actor, 'legal_officer') ? sql`true` : assignedTo(actor);
+  return seesEveryCase(actor) ? sql`true` : assignedTo(actor);
+}
+
+/** The same rule for a great many rows that name a case. IS TRUE makes the planner hash a lawyer's cases once, not join. */
+export function amongVisibleCases(actor: Actor, caseId: Sql): Sql {
+  return seesEveryCase(actor)
+    ? sql`true`
+    : sql`(${caseId} IN (SELECT c.id FROM cases c WHERE ${visibleCases(actor)})) IS TRUE`;
 }
 
 export function assignedTo(actor: Actor): Sql {

@@ -18,13 +18,14 @@ import { createOnce } from '../../http/idempotency';
 import { audit, changeOf, type AuditDraft } from '../audit/record';
 import { datesOfCase, syncFirstHearing } from '../key-dates/sync';
 import { markNoticesRead } from '../notices/notify';
+import { addToSearch, caseEntry, updateInSearch } from '../search/entries';
 import { recordActivity } from './activity';
 import { assignCases } from './assignment';
-import { takeCaseNumber } from './numbers';
+import { takeCaseNumbers } from './numbers';
 import { readCase } from './presenter';
 import { lockCase, lockLiveCase } from './scope';
 
-function caseSearchText(fields: Pick<Case, 'number' | 'title' | 'courtRef' | 'opposingParty'>): string {
+export function caseSearchText(fields: Pick<Case, 'number' | 'title' | 'courtRef' | 'opposingParty'>): string {
   return searchTextOf(fields.number, fields.title, fields.courtRef, fields.opposingParty);
 }
 
@@ -35,7 +36,7 @@ function auditCase(call: Call, { id }: CaseRow, entry: Pick<AuditDraft, 'action'
 export async function openCase(call: Call, { lawyerId, ...fields }: CaseInput): Promise<Case> {
   const { db, caller, clock, today, idempotencyKey } = call;
   const id = await createOnce(call, db.Case, async () => {
-    const number = await takeCaseNumber(db, yearOf(today));
+    const [number] = await takeCaseNumbers(db, yearOf(today), 1);
     const now = clock();
     const legalCase = await db.Case.create({
       ...fields,
@@ -49,6 +50,7 @@ export async function openCase(call: Call, { lawyerId, ...fields }: CaseInput): 
       idempotencyKey,
     });
     await auditCase(call, legalCase, { action: 'create', after: { number, ...fields } });
+    await addToSearch(db, [caseEntry(legalCase)]);
     await syncFirstHearing(call, legalCase);
     await recordActivity(call, legalCase, await datesOfCase(call, legalCase.id));
     if (lawyerId) await assignCases(call, [legalCase], lawyerId);
@@ -68,6 +70,7 @@ export async function editCase(call: Call, id: string, { version, lawyerId, ...f
 
     legalCase.set(fields);
     if (change) await auditCase(call, legalCase, { action: 'update', ...change });
+    await updateInSearch(call.db, [caseEntry(legalCase)]);
     await syncFirstHearing(call, legalCase);
     const dates = await datesOfCase(call, id);
     await recordActivity(call, legalCase, { ...dates, searchText: caseSearchText(legalCase), version: version + 1 });

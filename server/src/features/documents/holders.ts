@@ -12,12 +12,15 @@ import {
   type Problem,
 } from '@docketwell/domain';
 import type { Call } from '../../call';
+import type { DocumentRow } from '../../db/models/documents';
+import { addJobs } from '../../jobs/queue';
 import { lockAppointment } from '../appointments/scope';
 import { recordActivity } from '../cases/activity';
 import { lockCase } from '../cases/scope';
 import { lockLeaveRequest } from '../leave/service';
 import { notify, retractNotices } from '../notices/notify';
 import { readProcedure } from '../procedures/presenter';
+import { addToSearch, documentEntry, removeFromSearch } from '../search/entries';
 import { hintMedicalChange } from '../users/standing';
 
 export type Place = Partial<
@@ -31,7 +34,7 @@ export interface Holder {
   replaces: string | null;
   additionProblem?: Problem | null;
   deletionProblem?(document: Document): Problem | null;
-  added(documentId: string): Promise<void>;
+  added(document: DocumentRow): Promise<void>;
   removed(documentId: string): Promise<void>;
 }
 
@@ -46,8 +49,13 @@ async function lockCaseHolder(call: Call, place: Place): Promise<Holder> {
     place: { caseId, procedureId },
     replaces: null,
     deletionProblem: (document) => caseDocumentDeletionProblem(call.caller, document, legalCase),
-    added: (targetId) => recordActivity(call, legalCase, {}, { kind: 'document_added', targetId }),
+    async added(document) {
+      await addToSearch(call.db, [documentEntry(caseId, document)]);
+      if (document.textState === 'pending') await addJobs(call.db, 'index_document', [{ id: document.id }]);
+      await recordActivity(call, legalCase, {}, { kind: 'document_added', targetId: document.id });
+    },
     async removed(documentId) {
+      await removeFromSearch(call.db, caseId, documentId);
       await retractNotices(call, documentId);
       await recordActivity(call, legalCase, {});
     },
@@ -67,7 +75,7 @@ async function lockCertificateHolder(call: Call, id: string, { ownerUserId }: Pl
   return {
     place: { ownerUserId, leaveRequestId: id },
     replaces: request.certificateDocumentId,
-    added: link,
+    added: (document) => link(document.id),
     removed: () => link(null),
   };
 }
@@ -87,8 +95,8 @@ async function lockReportHolder(call: Call, id: string, { ownerUserId }: Place):
     place: { ownerUserId, appointmentId: id },
     replaces: appointment.reportDocumentId,
     additionProblem: outcomeProblem(appointment),
-    async added(documentId) {
-      await link(documentId);
+    async added(document) {
+      await link(document.id);
       await notify(call, [{ userId, kind: 'report_ready', targetId: id }]);
     },
     removed: () => link(null),

@@ -54,13 +54,13 @@ export async function addDocument(
       sizeBytes: file.size,
       sha256: file.sha256,
       storageKey: await files.keep(file),
-      textState: 'none',
+      textState: holder.place.caseId && !mimeType.startsWith('image/') ? 'pending' : 'none',
       uploadedBy: caller.id,
       uploadedAt: clock(),
       idempotencyKey,
     });
     await auditDocument(call, document, 'create');
-    await holder.added(document.id);
+    await holder.added(document);
     return document;
   });
   return readDocument(call, id);

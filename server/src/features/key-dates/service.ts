@@ -7,7 +7,7 @@ import { lockLiveCase } from '../cases/scope';
 import { readKeyDate } from './presenter';
 import { datesOfCase } from './sync';
 
-function auditKeyDate(
+export function auditKeyDate(
   call: Call,
   keyDate: KeyDateRow,
   entry: Pick<AuditDraft, 'action' | 'before' | 'after'>,

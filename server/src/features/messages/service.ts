@@ -5,6 +5,7 @@ import { createOnce } from '../../http/idempotency';
 import { recordActivity } from '../cases/activity';
 import { lockCase } from '../cases/scope';
 import { markNoticesRead } from '../notices/notify';
+import { addToSearch, messageEntry } from '../search/entries';
 import { readMessage } from './presenter';
 
 async function advanceReadPosition(call: Call, caseId: string, position: number): Promise<void> {
@@ -37,6 +38,7 @@ export async function sendMessage(call: Call, caseId: string, { body, documentId
       sentAt,
       idempotencyKey,
     });
+    await addToSearch(db, [messageEntry(message)]);
     await advanceReadPosition(call, caseId, position);
     await recordActivity(
       call,

@@ -19,6 +19,7 @@ import { lockLiveCase } from '../cases/scope';
 import { setDone } from '../key-dates/service';
 import { datesOfCase, keyDatesOf, syncProcedureDates } from '../key-dates/sync';
 import { correctNotices, retractNotices } from '../notices/notify';
+import { addToSearch, procedureEntry, removeFromSearch, updateInSearch } from '../search/entries';
 import { readProcedure } from './presenter';
 
 function valuesOf({ kind, date, description, nextActionDate }: ProcedureRow): AuditValues {
@@ -53,6 +54,7 @@ export async function addProcedure(call: Call, caseId: string, input: ProcedureI
     const entries = [entryFor(procedure, { action: 'create', after: valuesOf(procedure) })];
     if (move) entries.push({ entity: 'case', entityId: caseId, caseId, action: 'status', ...move });
     await audit(call, entries);
+    await addToSearch(db, [procedureEntry(procedure)]);
 
     if (closesKeyDateId) await closeKeyDate(call, caseId, closesKeyDateId);
     await syncProcedureDates(call, procedure, { held: [], recordsOutcome: !!closesKeyDateId });
@@ -90,6 +92,7 @@ export async function editProcedure(
     await procedure.update({ ...fields, version: version + 1, editedAt: call.clock() });
     await audit(call, entryFor(procedure, { action: 'update', ...change }));
     await syncProcedureDates(call, procedure, { held: await keyDatesOf(call, procedure) });
+    await updateInSearch(call.db, [procedureEntry(procedure)]);
     await correctNotices(call, id, procedure.kind);
     await recordActivity(call, legalCase, await datesOfCase(call, legalCase.id));
   });
@@ -108,6 +111,7 @@ export function deleteProcedure(call: Call, id: string): Promise<Procedure> {
       entryFor(procedure, { action: 'delete', before: { ...valuesOf(procedure), authorName: record.authorName } }),
     );
     await call.db.KeyDate.destroy({ where: { caseId: legalCase.id, procedureId: id } });
+    await removeFromSearch(call.db, legalCase.id, id);
     await retractNotices(call, id);
     await recordActivity(call, legalCase, await datesOfCase(call, legalCase.id));
     return record;

@@ -1,0 +1,32 @@
+import { getDocumentProxy, getResolvedPDFJS } from 'unpdf';
+import { holdsRightToLeft, mendLigatures } from './ligatures';
+import type { PageText } from './passages';
+
+type PdfPage = Awaited<ReturnType<Awaited<ReturnType<typeof getDocumentProxy>>['getPage']>>;
+
+/** What each glyph stands for, in the order drawn. A number among the glyphs is a gap. */
+async function glyphsOf(page: PdfPage): Promise<string[]> {
+  const { OPS } = await getResolvedPDFJS();
+  const { fnArray, argsArray } = await page.getOperatorList();
+  const shown = argsArray.filter((_, index) => fnArray[index] === OPS.showText) as [(number | { unicode: string })[]][];
+  return shown.flatMap(([glyphs]) => glyphs.map((glyph) => (typeof glyph === 'number' ? '' : glyph.unicode)));
+}
+
+async function textOf(page: PdfPage): Promise<string> {
+  const { items } = await page.getTextContent({ disableNormalization: true });
+  const pieces = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : ''));
+  const mended = pieces.some(holdsRightToLeft) ? mendLigatures(pieces, await glyphsOf(page)) : pieces;
+  return mended.join('').normalize('NFKC');
+}
+
+export async function pdfText(bytes: Buffer): Promise<PageText[]> {
+  // No picture is this small, so none is decoded.
+  const pdf = await getDocumentProxy(new Uint8Array(bytes), { maxImageSize: 0 });
+  const pages: PageText[] = [];
+  for (let number = 1; number <= pdf.numPages; number += 1) {
+    const page = await pdf.getPage(number);
+    pages.push({ page: number, text: await textOf(page) });
+    page.cleanup();
+  }
+  return pages;
+}

@@ -1,0 +1,33 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+
+export interface Limits {
+  maxSeconds: number;
+  /** Of the whole process, which takes about 100 MB before it starts work. */
+  maxBytes: number;
+}
+
+export interface Order<Input> {
+  input: Input;
+  limits: Limits;
+}
+
+/**
+ * Parses an untrusted file in a process that holds no setting or secret. Resolves with null when it passes a limit.
+ * The entry calls `serveIsolated` and is listed in build.ts. Named without an extension, as in
+ * `new URL('reader', import.meta.url)`, it is found beside the source and beside the bundle alike.
+ */
+export async function runIsolated<Input, Output>(entry: URL, order: Order<Input>): Promise<Output | null> {
+  let output: Output | null = null;
+  const child = fork(entry, [JSON.stringify(order)], {
+    env: {},
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+  });
+  child.on('message', (message) => (output = message as Output));
+
+  await once(child, 'close');
+  if (child.signalCode === 'SIGKILL') return null;
+  if (child.exitCode !== 0) throw new Error(`An isolated process ended with ${child.exitCode ?? child.signalCode}.`);
+  return output;
+}

@@ -1,0 +1,16 @@
+import { Worker } from 'node:worker_threads';
+import type { Order } from './runIsolated';
+
+// Parsing blocks its thread, and a heap limit does not count unpacked bytes, so another thread watches the whole process.
+const WATCHDOG = `
+  const { maxSeconds, maxBytes } = require('node:worker_threads').workerData;
+  setInterval(() => {
+    if (process.uptime() > maxSeconds || process.memoryUsage.rss() > maxBytes) process.kill(process.pid, 'SIGKILL');
+  }, 20);`;
+
+/** The other side of `runIsolated`: does the work within the limits, answers, and ends the process. */
+export async function serveIsolated<Input>(work: (input: Input) => Promise<object>): Promise<void> {
+  const { input, limits } = JSON.parse(String(process.argv[2])) as Order<Input>;
+  new Worker(WATCHDOG, { eval: true, workerData: limits, execArgv: [] });
+  process.send?.(await work(input), () => process.exit());
+}
