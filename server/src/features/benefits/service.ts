@@ -1,32 +1,22 @@
+import { randomUUID } from 'node:crypto';
 import {
   benefitChangeProblem,
   earlierCostProblem,
   enforce,
-  toMoney,
   type Benefit,
   type BenefitCopyPlan,
   type BenefitInput,
-  type EarlierCost,
 } from '@docketwell/domain';
 import type { Call } from '../../call';
 import { sql, type Sql } from '../../db/sql';
-import { audit, changeOf } from '../audit/record';
 import { lockAccounts } from '../users/service';
-import { actingAs, hintMedicalChange, lockUser } from '../users/standing';
+import { actingAs, lockUser } from '../users/standing';
 import { employeeWithoutBenefit } from './presenter';
-import { readBenefitInUse } from './usage';
+import { readBenefitInUse, readEarlierCosts } from './usage';
+import { announceBenefits, saveBenefits } from './writes';
 
-function valuesOf({ insuranceLimit, currency, sickDaysAllowed }: BenefitInput): BenefitInput {
-  return { insuranceLimit: toMoney(insuranceLimit, currency), currency, sickDaysAllowed };
-}
-
-/** Call it with the benefits just created: costs recorded before them now take their currency. */
-export async function checkEarlierCosts({ db }: Call, benefitIds: readonly string[]): Promise<void> {
-  const costs = await db.all<EarlierCost>(sql`
-    SELECT a.cost, b.currency, u.full_name AS user_name
-    FROM benefits b JOIN users u ON u.id = b.user_id JOIN appointments a ON a.user_id = b.user_id AND a.year = b.year
-    WHERE b.id = ANY (${benefitIds}) AND a.cost IS NOT NULL`);
-  for (const cost of costs) enforce(earlierCostProblem(cost));
+async function checkEarlierCosts({ db }: Call, benefitIds: readonly string[]): Promise<void> {
+  for (const cost of await readEarlierCosts(db, benefitIds)) enforce(earlierCostProblem(cost));
 }
 
 export function setBenefit(call: Call, userId: string, year: number, input: BenefitInput): Promise<Benefit> {
@@ -34,21 +24,12 @@ export function setBenefit(call: Call, userId: string, year: number, input: Bene
   return db.transaction(async () => {
     await lockAccounts(call);
     const { fullName } = await lockUser(call, userId);
-    const current = await readBenefitInUse(db, userId, year);
-    const id = current?.id ?? (await db.Benefit.create({ ...input, userId, year })).id;
-    const entry = { entity: 'benefit', entityId: id, subjectId: userId } as const;
+    const before = await readBenefitInUse(db, userId, year);
+    if (before) enforce(benefitChangeProblem(before, input));
 
-    if (current) {
-      enforce(benefitChangeProblem(current, input));
-      const change = changeOf(valuesOf(current), input);
-      await db.Benefit.update(input, { where: { id } });
-      if (change)
-        await audit(call, { ...entry, action: 'update', before: change.before, after: { year, ...change.after } });
-    } else {
-      await checkEarlierCosts(call, [id]);
-      await audit(call, { ...entry, action: 'create', after: { year, ...input } });
-    }
-    await hintMedicalChange(call, [userId]);
+    const id = before?.id ?? randomUUID();
+    await saveBenefits(call, year, [{ id, userId, before, after: input }]);
+    if (!before) await checkEarlierCosts(call, [id]);
     return { id, userId, userName: fullName, year, ...input };
   });
 }
@@ -65,19 +46,10 @@ function grantToThoseWithout(call: Call, year: number, source: Sql): Promise<{ c
       call,
       granted.map(({ id }) => id),
     );
-    await audit(
+    await announceBenefits(
       call,
-      granted.map((benefit) => ({
-        entity: 'benefit',
-        entityId: benefit.id,
-        subjectId: benefit.userId,
-        action: 'create',
-        after: { year, ...valuesOf(benefit) },
-      })),
-    );
-    await hintMedicalChange(
-      call,
-      granted.map(({ userId }) => userId),
+      year,
+      granted.map(({ id, userId, ...after }) => ({ id, userId, after })),
     );
     return { created: granted.length };
   });

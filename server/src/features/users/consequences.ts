@@ -1,4 +1,4 @@
-import { actsAs, LEGAL_ROLES, type User } from '@docketwell/domain';
+import { actsAs, LEGAL_ROLES } from '@docketwell/domain';
 import type { Call } from '../../call';
 import { sql } from '../../db/sql';
 import { addJobs } from '../../jobs/queue';
@@ -8,11 +8,10 @@ import { resetSignIn } from '../auth/codes';
 import { endSessionsOf } from '../auth/sessions';
 import { cancelPendingLeave, reroutePendingLeave } from '../leave/accountChanges';
 import { notify, type NoticeDraft } from '../notices/notify';
-import { idsActingAs, idsOfUsers } from './standing';
+import { actingAs, idsActingAs, idsOfUsers } from './standing';
+import type { Account, AccountChange } from './writes';
 
 // An admin can give themselves access through any account. What is here makes sure that they never do so silently.
-
-type Account = Pick<User, 'id' | 'email' | 'fullName' | 'roles' | 'managerId' | 'active'>;
 
 export function mailInvitations({ db, settings }: Services, users: readonly Account[]): Promise<void> {
   const mails = users
@@ -31,11 +30,12 @@ async function announceLegalAccess(
 ): Promise<void> {
   // Deactivated officers are told too, and so is one who gets the role back, or an admin could put them aside meanwhile.
   const officers = await idsOfUsers(call.db, sql`u.roles @> '{legal_officer}'`);
+  // Officers who arrive in one import are not told of everybody who arrives with them.
+  const newcomers = new Set(changes.flatMap(({ before, after }) => (before ? [] : after.id)));
+  const told = officers.filter((id) => !newcomers.has(id));
   const notices = changes.flatMap(({ before, after }) =>
     LEGAL_ROLES.filter((role) => actsAs(after, role) && !actsAs(before, role)).flatMap((role) =>
-      officers
-        .filter((userId) => userId !== after.id || before)
-        .map((userId): NoticeDraft => ({ userId, kind: 'legal_role_granted', targetId: after.id, detail: role })),
+      told.map((userId): NoticeDraft => ({ userId, kind: 'legal_role_granted', targetId: after.id, detail: role })),
     ),
   );
   await notify(call, notices);
@@ -70,29 +70,41 @@ async function followDeactivation(call: Call, userId: string): Promise<void> {
   await cancelPendingLeave(call, userId);
 }
 
-async function followManagerChange(call: Call, before: Account, after: Account): Promise<void> {
-  await notify(call, [{ userId: after.id, kind: 'manager_changed', targetId: after.managerId }]);
-  if (after.managerId) await reroutePendingLeave(call, after.id, after.managerId);
-  call.live.hint([after.id, before.managerId], { topic: 'medical' });
-}
+async function followManagerChanges(call: Call, changes: readonly AccountChange[]): Promise<void> {
+  const moved = changes.filter(({ before, after }) => after.managerId !== before.managerId);
+  // A manager who is deactivated or without the role counts as none, so one who returns is a new manager.
+  const managers = changes.filter(({ before, after }) => actsAs(after, 'manager') !== actsAs(before, 'manager'));
+  if (moved.length + managers.length === 0) return;
 
-/** A manager who is deactivated or without the role counts as none, so one who returns is a new manager. */
-async function followManagerStanding(call: Call, manager: Account): Promise<void> {
-  const reports = await idsOfUsers(call.db, sql`u.manager_id = ${manager.id}`);
-  if (actsAs(manager, 'manager')) {
-    await notify(
-      call,
-      reports.map((userId) => ({ userId, kind: 'manager_changed', targetId: manager.id })),
-    );
+  const [movedIds, managerIds] = [moved.map(({ after }) => after.id), managers.map(({ after }) => after.id)];
+  const reports = await call.db.all<{ id: string; managerId: string | null; told: boolean; rerouted: boolean }>(sql`
+    SELECT u.id, u.manager_id, moved IS NOT NULL OR ${actingAs('manager', 'manager')} AS told,
+      EXISTS (SELECT FROM leave_requests r WHERE r.user_id = moved AND r.status = 'Pending') AS rerouted
+    FROM users u
+    LEFT JOIN unnest(${movedIds}::uuid[]) AS moved ON moved = u.id
+    LEFT JOIN users manager ON manager.id = u.manager_id
+    WHERE u.id = ANY (${movedIds}) OR u.manager_id = ANY (${managerIds})`);
+
+  await notify(
+    call,
+    reports
+      .filter(({ told }) => told)
+      .map(({ id, managerId }) => ({ userId: id, kind: 'manager_changed', targetId: managerId })),
+  );
+  for (const { id, managerId, rerouted } of reports) {
+    if (rerouted && managerId) await reroutePendingLeave(call, id, managerId);
   }
-  call.live.hint([manager.id, ...reports], { topic: 'medical' });
+  const formerManagers = moved.map(({ before }) => before.managerId);
+  call.live.hint([...reports.map(({ id }) => id), ...managerIds, ...formerManagers], { topic: 'medical' });
 }
 
-export async function followUserChange(call: Call, before: Account, after: Account): Promise<void> {
-  if (after.email !== before.email) await followEmailChange(call, before, after);
-  if (before.active && !after.active) await followDeactivation(call, after.id);
-  if (after.managerId !== before.managerId) await followManagerChange(call, before, after);
-  if (actsAs(after, 'manager') !== actsAs(before, 'manager')) await followManagerStanding(call, after);
-  await announceLegalAccess(call, [{ before, after }]);
-  call.live.hint([after.id, before.managerId, after.managerId], { topic: 'accounts' });
+export async function followUserChanges(call: Call, changes: readonly AccountChange[]): Promise<void> {
+  for (const { before, after } of changes) {
+    if (after.email !== before.email) await followEmailChange(call, before, after);
+    if (before.active && !after.active) await followDeactivation(call, after.id);
+  }
+  await followManagerChanges(call, changes);
+  await announceLegalAccess(call, changes);
+  const concerned = changes.flatMap(({ before, after }) => [after.id, before.managerId, after.managerId]);
+  call.live.hint(concerned, { topic: 'accounts' });
 }

@@ -39,19 +39,21 @@ export async function readUser(services: Services, id: string): Promise<ManagedU
   return user ?? refuse(notFound('user'));
 }
 
+export function usersMatching({ q, role, active, withoutManager }: UserQuery): Sql {
+  return allOf(
+    matchesSearch(sql`u.search_text`, q),
+    role && sql`${role} = ANY (u.roles)`,
+    active !== undefined && sql`u.active = ${active}`,
+    withoutManager && EMPLOYEE_WITHOUT_MANAGER,
+  );
+}
+
 /** `narrowedBy` speaks of the user `u`. */
 export function listUsers(services: Services, query: UserQuery, narrowedBy?: Condition): Promise<Page<ManagedUser>> {
-  const { q, role, active, withoutManager } = query;
   return readPageByName<ManagedUser>(services.db, query, {
     columns: managedColumns(services),
     from: USERS,
     table: 'u',
-    where: allOf(
-      matchesSearch(sql`u.search_text`, q),
-      role && sql`${role} = ANY (u.roles)`,
-      active !== undefined && sql`u.active = ${active}`,
-      withoutManager && EMPLOYEE_WITHOUT_MANAGER,
-      narrowedBy,
-    ),
+    where: allOf(usersMatching(query), narrowedBy),
   });
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   actsAs,
   conflict,
@@ -13,15 +14,14 @@ import {
 } from '@docketwell/domain';
 import type { Call, Caller } from '../../call';
 import { takeTurn } from '../../db/locks';
-import type { UserRow } from '../../db/models/accounts';
-import { searchTextOf } from '../../db/sql';
 import { createOnce } from '../../http/idempotency';
 import type { Services } from '../../services';
-import { audit, changeOf, type Change } from '../audit/record';
+import { audit, changeOf } from '../audit/record';
 import { resetSignIn } from '../auth/codes';
-import { announceNewUsers, followUserChange, mailInvitations } from './consequences';
+import { announceNewUsers, followUserChanges, mailInvitations } from './consequences';
 import { readUser } from './presenter';
 import { idsActingAs, lockUser } from './standing';
+import { formFieldsOf, insertAccounts, updateAccounts, type Account, type AccountChange } from './writes';
 
 /**
  * Admins' changes to accounts and benefits, and those that touch many people, take this turn before any row lock.
@@ -42,39 +42,32 @@ async function checkReferences(
   if (managerId) enforce(managerProblem(userId, await db.User.findByPk(managerId)));
 }
 
-async function nameOf({ db }: Services, userId: string | null): Promise<string | null> {
-  return userId && ((await db.User.findByPk(userId))?.fullName ?? null);
-}
-
 export async function insertUser(
   services: Services,
   input: UserInput,
   idempotencyKey: string | null = null,
-): Promise<UserRow> {
+): Promise<Account> {
   await checkReferences(services, null, input);
-  const searchText = searchTextOf(input.fullName, input.email);
-  const user = await services.db.User.create({ ...input, searchText, createdAt: services.clock(), idempotencyKey });
-  const after = { ...input, managerName: await nameOf(services, input.managerId) };
-  await audit(services, { entity: 'user', entityId: user.id, subjectId: user.id, action: 'create', after });
-  return user;
+  const account = { ...input, id: randomUUID() };
+  await insertAccounts(services, [account], idempotencyKey);
+  return account;
 }
 
-/** Resolves with what really changed, if anything. */
-export async function updateUser(services: Services, user: UserRow, changes: UserChanges): Promise<Change | null> {
+/** Resolves with null when nothing really changes. */
+export async function updateUser(
+  services: Services,
+  user: Account,
+  changes: UserChanges,
+): Promise<AccountChange | null> {
   const change = changeOf(user, changes);
   if (!change) return null;
 
-  const next = { ...user.get(), ...changes };
+  const before = { ...formFieldsOf(user), id: user.id };
+  const after = { ...before, ...changes };
   await checkReferences(services, user.id, change.after);
-  enforce(lastAdminProblem(user, next, (await idsActingAs(services.db, 'admin')).length));
-  if (next.managerId !== user.managerId) {
-    change.before.managerName = await nameOf(services, user.managerId);
-    change.after.managerName = await nameOf(services, next.managerId);
-  }
-
-  await user.update({ ...changes, searchText: searchTextOf(next.fullName, next.email) });
-  await audit(services, { entity: 'user', entityId: user.id, subjectId: user.id, action: 'update', ...change });
-  return change;
+  enforce(lastAdminProblem(before, after, (await idsActingAs(services.db, 'admin')).length));
+  await updateAccounts(services, [{ before, after }]);
+  return { before, after };
 }
 
 export async function inviteUser(call: Call, input: UserInput): Promise<ManagedUser> {
@@ -91,9 +84,8 @@ export async function inviteUser(call: Call, input: UserInput): Promise<ManagedU
 export async function editUser(call: Call, id: string, changes: UserChanges): Promise<ManagedUser> {
   await call.db.transaction(async () => {
     await lockAccounts(call);
-    const user = await lockUser(call, id);
-    const before = user.toJSON();
-    if (await updateUser(call, user, changes)) await followUserChange(call, before, user);
+    const change = await updateUser(call, await lockUser(call, id), changes);
+    if (change) await followUserChanges(call, [change]);
   });
   return readUser(call, id);
 }
