@@ -1,0 +1,127 @@
+import { paper } from '../papers';
+import {
+  filing,
+  followUp,
+  hearing,
+  judgement,
+  lawyerWrites,
+  move,
+  officerWrites,
+  settlement,
+  type CaseStory,
+} from './story';
+
+export const CLOSED_CASES: CaseStory[] = [
+  {
+    title: 'Unpaid freight invoices, Baltic Timber',
+    type: 'commercial',
+    opposingParty: 'Baltic Timber OÜ',
+    courtRef: 'COM 1184',
+    description: 'Eleven invoices for the Tallinn route, EUR 64,300 in all, are unpaid after three reminders.',
+    opened: -300,
+    lawyer: 'sofia',
+    steps: [
+      filing(-294, 'Filed the claim with the invoices and signed delivery notes.'),
+      hearing(-262, 'The defendant admitted nine invoices and disputed two for late delivery.'),
+      judgement(-240, 'Judgement for EUR 58,900 with interest and costs.', {
+        paper: paper(
+          'Judgement',
+          'The court finds that the goods were delivered and accepted without reservation on nine of the eleven journeys.',
+          'The defendant shall pay EUR 58,900 with statutory interest from the date of each invoice, and the costs of the proceedings.',
+        ),
+      }),
+      lawyerWrites(-240, 'We won on nine of the eleven invoices. I would not appeal the rest.', {
+        linksLatestPaper: true,
+      }),
+      officerWrites(-221, 'Finance confirms that the money has arrived. Closing.'),
+      move(-221, 'Closed'),
+    ],
+  },
+  {
+    title: 'Overtime claim by night-shift dispatchers',
+    type: 'labour',
+    opposingParty: 'Transport Workers’ Union',
+    courtRef: 'LAB 0412',
+    description: 'Six dispatchers claim that the handover between shifts is working time.',
+    opened: -286,
+    officer: 'lena',
+    lawyer: 'daniel',
+    steps: [
+      filing(-275, 'Filed the defence with two years of badge records.'),
+      hearing(-236, 'The judge urged both sides to settle and allowed two months.'),
+      settlement(-198, 'Settled: fifteen paid minutes a shift, backdated by one year.', {
+        paper: paper(
+          'Settlement agreement',
+          'The employer will count fifteen minutes of handover as working time on every night shift.',
+          'The union withdraws the claim. Neither party admits liability, and each bears its own costs.',
+        ),
+      }),
+      move(-190, 'Closed'),
+    ],
+  },
+  {
+    title: 'Fine for an overloaded trailer on the A15',
+    type: 'administrative',
+    opposingParty: 'Road Transport Inspectorate',
+    description: 'A fine of EUR 4,200. Our own weighbridge ticket shows the load within the limit.',
+    opened: -255,
+    lawyer: 'victor',
+    steps: [
+      filing(-250, 'Lodged the objection with the weighbridge ticket.'),
+      judgement(-172, 'Fine annulled: the roadside scale was past its calibration date.'),
+      move(-168, 'Closed'),
+    ],
+  },
+  {
+    title: 'Diesel theft at the Venlo depot',
+    type: 'criminal',
+    courtRef: 'CR 7730',
+    description: 'About 9,000 litres went missing over four months. The company has joined as the injured party.',
+    opened: -232,
+    lawyer: 'lena',
+    steps: [
+      filing(-229, 'Gave the police the pump logs and the camera footage.'),
+      hearing(-160, 'The depot manager gave evidence. The accused changed his plea to guilty.'),
+      judgement(-139, 'Convicted, and ordered to repay EUR 13,500.'),
+      move(-130, 'Closed'),
+    ],
+  },
+  {
+    title: 'Forklift damage to a neighbour’s fence',
+    type: 'civil',
+    opposingParty: 'Van Leeuwen Nurseries',
+    description: 'The insurer paid for the repair before any claim was filed.',
+    opened: -188,
+    steps: [move(-176, 'Closed')],
+  },
+  {
+    title: 'Opposition to the Nordhafen trade mark',
+    type: 'commercial',
+    opposingParty: 'Nordhafen Spedition GmbH',
+    courtRef: 'TM 30988',
+    description: 'A competitor applied for a nearly identical mark for transport and storage.',
+    opened: -170,
+    officer: 'lena',
+    lawyer: 'sofia',
+    steps: [
+      filing(-163, 'Filed the opposition with proof of five years’ use.'),
+      followUp(-110, 'Their counsel proposed a coexistence agreement, which we declined.'),
+      settlement(-72, 'The applicant withdrew and will trade under another name.'),
+      move(-66, 'Closed'),
+    ],
+  },
+  {
+    title: 'Deposit withheld on the Antwerp office',
+    type: 'civil',
+    opposingParty: 'Scheldezicht Vastgoed NV',
+    description: 'The landlord kept the whole deposit for wear that the entry inventory already lists.',
+    opened: -104,
+    lawyer: 'daniel',
+    steps: [
+      followUp(-99, 'Sent a formal demand with the entry inventory and its photographs.'),
+      settlement(-24, 'The landlord returned EUR 16,000 of the 18,000.'),
+      move(-17, 'Closed'),
+      officerWrites(-15, 'Thank you, Daniel. Please send the original inventory back to Facilities.'),
+    ],
+  },
+];
