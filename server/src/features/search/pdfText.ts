@@ -1,6 +1,14 @@
 import { getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 import { holdsRightToLeft, mendLigatures } from './ligatures';
 import type { PageText } from './passages';
+import { inReadingOrder } from './readingOrder';
+
+// pdf.js cannot list a page's glyphs without this, and Node 20 lacks it. Only the isolated reader loads this file.
+Object.defineProperty(ArrayBuffer.prototype, 'transferToFixedLength', {
+  value(this: ArrayBuffer, length: number): ArrayBuffer {
+    return this.slice(0, length);
+  },
+});
 
 type PdfPage = Awaited<ReturnType<Awaited<ReturnType<typeof getDocumentProxy>>['getPage']>>;
 
@@ -14,9 +22,17 @@ async function glyphsOf(page: PdfPage): Promise<string[]> {
 
 async function textOf(page: PdfPage): Promise<string> {
   const { items } = await page.getTextContent({ disableNormalization: true });
-  const pieces = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : ''));
-  const mended = pieces.some(holdsRightToLeft) ? mendLigatures(pieces, await glyphsOf(page)) : pieces;
-  return mended.join('').normalize('NFKC');
+  const drawn = items.filter((item) => 'str' in item);
+  const texts = drawn.map(({ str }) => str);
+  const mended = texts.some(holdsRightToLeft) ? mendLigatures(texts, await glyphsOf(page)) : texts;
+  const pieces = drawn.map(({ transform, width, height, hasEOL }, index) => ({
+    text: mended[index] ?? '',
+    left: Number(transform[4]),
+    width,
+    height,
+    endsLine: hasEOL,
+  }));
+  return inReadingOrder(pieces).normalize('NFKC');
 }
 
 export async function pdfText(bytes: Buffer): Promise<PageText[]> {

@@ -2,7 +2,10 @@ import { foldText } from '@docketwell/domain';
 
 // These scripts put no space between words, so each sign counts as one, and a typed run of them is a phrase.
 const UNSPACED = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]`;
-const WORD = new RegExp(String.raw`${UNSPACED}\p{M}*|(?:(?!${UNSPACED})[\p{L}\p{N}\p{M}\u200b-\u200f]){1,100}`, 'gu');
+const WORD = new RegExp(
+  String.raw`${UNSPACED}\p{M}*|[\p{L}\p{N}](?:(?!${UNSPACED})[\p{L}\p{N}\p{M}\u200b-\u200f]){0,99}`,
+  'gu',
+);
 
 /** Folding can turn one sign into several words, as it does ½, so the text is split before and after. */
 export function wordsOf(text: string): string[] {
