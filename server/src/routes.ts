@@ -3,6 +3,7 @@ import { appointmentRoutes } from './features/appointments/routes';
 import { auditRoutes } from './features/audit/routes';
 import { authRoutes } from './features/auth/routes';
 import { benefitRoutes } from './features/benefits/routes';
+import { caseFileRoutes } from './features/case-file/routes';
 import { caseRoutes } from './features/cases/routes';
 import { documentRoutes } from './features/documents/routes';
 import { homeRoutes } from './features/home/routes';
@@ -30,6 +31,7 @@ export const ROUTES: readonly Route[] = [
   ...messageRoutes,
   ...documentRoutes,
   ...searchRoutes,
+  ...caseFileRoutes,
   ...overviewRoutes,
   ...benefitRoutes,
   ...providerRoutes,

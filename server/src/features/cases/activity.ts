@@ -2,12 +2,16 @@ import type { Attributes } from 'sequelize';
 import type { Call } from '../../call';
 import type { CaseRow } from '../../db/models/legal';
 import type { Queries } from '../../db/queries';
+import { anyOf, sql } from '../../db/sql';
 import { notify, type NoticeDraft } from '../notices/notify';
-import { idsActingAs } from '../users/standing';
+import { actingAs, idsOfUsers } from '../users/standing';
 
-export async function audienceOf(db: Queries, { lawyerId }: CaseRow): Promise<string[]> {
-  const officers = await idsActingAs(db, 'legal_officer');
-  return lawyerId && !officers.includes(lawyerId) ? [...officers, lawyerId] : officers;
+/** Those who can see the case now. */
+export function audienceOf(db: Queries, { lawyerId }: CaseRow): Promise<string[]> {
+  return idsOfUsers(
+    db,
+    anyOf(actingAs('u', 'legal_officer'), lawyerId && sql`u.id = ${lawyerId} AND ${actingAs('u', 'lawyer')}`),
+  );
 }
 
 /** Ends every write inside a case: saves the case with its new last activity, and tells those who can see it. */
