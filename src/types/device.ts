@@ -1,4 +1,4 @@
-import type { CalendarDate, Instant, SignedIn } from '@docketwell/domain';
+import type { CalendarDate, Reminder, SignedIn } from '@docketwell/domain';
 import type { ComponentType, ReactNode } from 'react';
 
 type Unsubscribe = () => void;
@@ -87,6 +87,8 @@ export interface Files {
 
 export interface PdfViewProps {
   file: DeviceFile;
+  /** The page to open at, counted from 1. */
+  page?: number;
   password?: string;
   /** The file is locked, and the password is missing or wrong. */
   onLocked(): void;
@@ -128,15 +130,6 @@ export interface BrowserTabs {
   onVaultChange(listener: () => void): Unsubscribe;
   /** Makes the browser ask before this tab is closed or reloaded. */
   askBeforeClosing(): Unsubscribe;
-}
-
-export interface Reminder {
-  id: string;
-  at: Instant;
-  title: string;
-  body: string;
-  /** The path of the screen that a tap opens, such as `/appointments/ID`. */
-  link: string;
 }
 
 export type ReminderPermission = 'granted' | 'denied' | 'undetermined';

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@docketwell/domain';
 import { createStore, del, get, set } from 'idb-keyval';
 import type { DeviceFile, FileFacts } from '../../../types/device';
 import { mimeTypeOf } from '../common/fileTypes';
+import { promised } from '../common/promised';
 
 const keptBytes = createStore('docketwell', 'keptFiles');
 
@@ -25,7 +26,7 @@ export function createBrowserFile(content: BlobPart, name: string, mimeType: str
     },
 
     appendTo: (form, field) => form.append(field, blob, name),
-    handOver: async () => saveToDisk(blob, name),
+    handOver: () => promised(() => saveToDisk(blob, name)),
     // The bytes, since a picked Blob only points at a file that its owner may move or edit.
     keepAs: async (id) => set(id, await blob.arrayBuffer(), keptBytes),
 

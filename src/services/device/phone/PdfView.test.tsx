@@ -13,6 +13,7 @@ test.each([
   render(
     <PdfView
       file={file}
+      page={3}
       password="guess"
       onLocked={() => seen.push('locked')}
       onUnreadable={() => seen.push('unreadable')}
@@ -21,6 +22,6 @@ test.each([
   const [props] = Pdf.mock.lastCall;
   props.onError(new Error(message));
 
-  expect(props).toMatchObject({ source: { uri: file.uri }, password: 'guess', trustAllCerts: false });
+  expect(props).toMatchObject({ source: { uri: file.uri }, page: 3, password: 'guess', trustAllCerts: false });
   expect(seen).toEqual([meaning]);
 });

@@ -7,7 +7,7 @@ export function createOnlineWatcher(serverUrl: string): Device['watchOnline'] {
   NetInfo.configure({
     reachabilityUrl: `${serverUrl}/api/v1/health`,
     // A failing server is within reach, and gets the retry banner in place of the offline one.
-    reachabilityTest: async ({ status }) => status === 200 || status >= 500,
+    reachabilityTest: ({ status }) => Promise.resolve(status === 200 || status >= 500),
     // Android's own verdict calls an office network without internet offline.
     useNativeReachability: false,
   });

@@ -1,7 +1,8 @@
+import type { Reminder } from '@docketwell/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Reminder, ReminderPermission, Reminders } from '../../../types/device';
+import type { ReminderPermission, Reminders } from '../../../types/device';
 import { oneAtATime } from '../common/oneAtATime';
 
 const CHANNEL_ID = 'reminders';
@@ -14,12 +15,13 @@ export function createReminders(): Reminders {
 
   // Without a handler, a reminder that falls due while the app is open is not shown.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
   });
 
   return { permission, askPermission, reconcile: (wanted) => inTurn(() => reconcile(wanted)), onOpen };

@@ -1,21 +1,26 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { aspectRatioOf, drawPage } from './pdfjs';
+import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { drawPage } from './pdfjs';
 import { useIsNearView } from './useIsNearView';
 
 interface PdfPageProps {
   pdf: PDFDocumentProxy;
   pageNumber: number;
   width: number;
-  /** The shape to hold until this page's own is known. */
-  firstPageRatio: number;
+  aspectRatio: number;
+  isOpeningPage: boolean;
 }
 
 /** Holds a picture only while near the view, since a long scan would otherwise take gigabytes. */
-export function PdfPage({ pdf, pageNumber, width, firstPageRatio }: PdfPageProps): ReactElement {
+export function PdfPage({ pdf, pageNumber, width, aspectRatio, isOpeningPage }: PdfPageProps): ReactElement {
   const sheetRef = useRef<HTMLDivElement>(null);
   const isNear = useIsNearView(sheetRef);
-  const [aspectRatio, setAspectRatio] = useState(firstPageRatio);
+
+  useLayoutEffect(() => {
+    const sheet = sheetRef.current;
+    // Not `scrollIntoView`, which would also scroll the screen around the document.
+    if (isOpeningPage) sheet?.parentElement?.scrollTo({ top: pageNumber === 1 ? 0 : sheet.offsetTop });
+  }, [isOpeningPage, pageNumber]);
 
   useEffect(() => {
     const sheet = sheetRef.current;
@@ -28,10 +33,8 @@ export function PdfPage({ pdf, pageNumber, width, firstPageRatio }: PdfPageProps
     };
     pdf
       .getPage(pageNumber)
-      .then(async (page) => {
-        setAspectRatio(aspectRatioOf(page));
-        show(...(await drawPage(page, width, stopper.signal).finally(() => page.cleanup())));
-      })
+      .then((page) => drawPage(page, width, stopper.signal).finally(() => page.cleanup()))
+      .then((layers) => show(...layers))
       .catch(() => show('This page cannot be shown here. Download the file to read it.'));
 
     return () => stopper.abort();

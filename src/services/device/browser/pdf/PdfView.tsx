@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { PdfViewProps } from '../../../../types/device';
 import { contentOf } from '../browserFile';
-import { aspectRatioOf, isPasswordError, openPdf } from './pdfjs';
+import { isPasswordError, measurePages, openPdf } from './pdfjs';
 import { PdfPage } from './PdfPage';
 import './pdf.css';
 
@@ -12,10 +12,10 @@ const GUTTER = 16;
 
 interface OpenedPdf {
   pdf: PDFDocumentProxy;
-  firstPageRatio: number;
+  aspectRatios: number[];
 }
 
-export function PdfView({ file, password, onLocked, onUnreadable }: PdfViewProps): ReactElement {
+export function PdfView({ file, page = 1, password, onLocked, onUnreadable }: PdfViewProps): ReactElement {
   const [opened, setOpened] = useState<OpenedPdf | null>(null);
   const [pageWidth, setPageWidth] = useState(0);
   const onFailure = useEffectEvent((error: unknown) => (isPasswordError(error) ? onLocked() : onUnreadable()));
@@ -24,8 +24,8 @@ export function PdfView({ file, password, onLocked, onUnreadable }: PdfViewProps
     const closer = new AbortController();
     openPdf(contentOf(file), password, closer.signal)
       .then(async (pdf) => {
-        const firstPageRatio = aspectRatioOf(await pdf.getPage(1));
-        if (!closer.signal.aborted) setOpened({ pdf, firstPageRatio });
+        const aspectRatios = await measurePages(pdf);
+        if (!closer.signal.aborted) setOpened({ pdf, aspectRatios });
       })
       .catch((error: unknown) => {
         if (!closer.signal.aborted) onFailure(error);
@@ -46,8 +46,15 @@ export function PdfView({ file, password, onLocked, onUnreadable }: PdfViewProps
     <View style={styles.fill} onLayout={({ nativeEvent }) => fitPages(nativeEvent.layout.width)}>
       {opened && pageWidth > 0 ? (
         <div className="pdf-pages" role="region" aria-label={`Pages of ${file.name}`} tabIndex={0}>
-          {Array.from({ length: opened.pdf.numPages }, (_, index) => (
-            <PdfPage key={index} {...opened} pageNumber={index + 1} width={pageWidth} />
+          {opened.aspectRatios.map((aspectRatio, index) => (
+            <PdfPage
+              key={index}
+              pdf={opened.pdf}
+              pageNumber={index + 1}
+              width={pageWidth}
+              aspectRatio={aspectRatio}
+              isOpeningPage={index + 1 === page}
+            />
           ))}
         </div>
       ) : (

@@ -4,6 +4,7 @@ import type * as Pdfjs from 'pdfjs-dist/legacy/build/pdf.mjs';
 const ASSETS = '/pdfjs';
 // Safari draws nothing on a larger canvas.
 const MOST_CANVAS_PIXELS = 4096 * 4096;
+const A4_RATIO = 210 / 297;
 
 /** Imported on first use, so that the app starts without it. */
 function loadPdfjs(): Promise<typeof Pdfjs> {
@@ -60,7 +61,13 @@ export async function drawPage(page: Pdfjs.PDFPageProxy, width: number, signal: 
   return [canvas, container];
 }
 
-export function aspectRatioOf(page: Pdfjs.PDFPageProxy): number {
+/** Each page's width over its height, so that nothing shifts as pages are drawn. A damaged page holds an A4 place. */
+export function measurePages(pdf: Pdfjs.PDFDocumentProxy): Promise<number[]> {
+  const pages = Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1));
+  return Promise.all(pages.map((page) => page.then(aspectRatioOf, () => A4_RATIO)));
+}
+
+function aspectRatioOf(page: Pdfjs.PDFPageProxy): number {
   const { width, height } = page.getViewport({ scale: 1 });
   return width / height;
 }

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import type { Files } from '../../../../types/device';
+import { promised } from '../../common/promised';
 import { download } from './download';
 import { deleteTemporaryFolders } from './folders';
 import { discardKept, openKept } from './phoneFile';
@@ -16,9 +17,9 @@ export function createFiles(): Files {
     imageTypes: Platform.OS === 'ios' ? [...IMAGE_TYPES, 'image/heic', 'image/tiff'] : IMAGE_TYPES,
     handOverLabel: 'Share',
     pick,
-    openKept,
-    discardKept,
+    openKept: (id, facts) => promised(() => openKept(id, facts)),
+    discardKept: (id) => promised(() => discardKept(id)),
     download,
-    clearTemporary: async () => deleteTemporaryFolders(),
+    clearTemporary: () => promised(deleteTemporaryFolders),
   };
 }

@@ -10,12 +10,12 @@ export function temporaryFile(folder: Directory, name: string, mimeType: string)
   return { ...fileAt(contentIn(folder, mimeType), name, mimeType), release: () => deleteFolder(folder) };
 }
 
-export async function openKept(id: string, { name, mimeType }: FileFacts): Promise<DeviceFile | null> {
+export function openKept(id: string, { name, mimeType }: FileFacts): DeviceFile | null {
   const content = contentIn(keptFolder(id), mimeType);
   return content.exists ? { ...fileAt(content, name, mimeType), release: () => undefined } : null;
 }
 
-export async function discardKept(id: string): Promise<void> {
+export function discardKept(id: string): void {
   deleteFolder(keptFolder(id));
 }
 
