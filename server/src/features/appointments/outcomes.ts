@@ -1,6 +1,7 @@
 import { enforce, outcomeInput, outcomeProblem, parseInput, type Appointment } from '@docketwell/domain';
 import type { Call } from '../../call';
 import { audit, changeOf } from '../audit/record';
+import { lockAccounts } from '../users/service';
 import { hintMedicalChange } from '../users/standing';
 import { readAppointment } from './presenter';
 import { lockAppointment } from './scope';
@@ -8,6 +9,8 @@ import { lockAppointment } from './scope';
 /** Takes the body unparsed, since an amount can be read only once its currency is known. */
 export function recordOutcome(call: Call, id: string, body: unknown): Promise<Appointment> {
   return call.db.transaction(async () => {
+    // Filling a year's benefits locks no employee, yet it can give this cost its currency.
+    await lockAccounts(call);
     const row = await lockAppointment(call, id);
     const appointment = await readAppointment(call, id);
     const outcome = parseInput(outcomeInput(appointment.currency), body);

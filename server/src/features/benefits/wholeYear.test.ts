@@ -1,11 +1,13 @@
 import { afterAll, expect, test } from 'vitest';
 import { BENEFIT, setUpMedical } from '../../../../dev/testing/medical';
+import { queueBehind } from '../../../../dev/testing/races';
 import { startTestServer } from '../../../../dev/testing/testServer';
+import { lockAccounts } from '../users/service';
 
 const server = await startTestServer();
 afterAll(server.stop);
 
-const { admin, manager, setBenefit } = await setUpMedical(server);
+const { admin, manager, addAppointment, setBenefit } = await setUpMedical(server);
 const ada = await server.person(['employee'], { fullName: 'Ada' });
 const ben = await server.person(['employee'], { fullName: 'Ben' });
 const departed = await server.person(['employee'], { active: false });
@@ -43,4 +45,15 @@ test('copying a year does what its preview says, and overwrites nothing', async 
     { userId: ben.id, currency: 'USD' },
   ]);
   expect((await admin.get('/benefits/missing?year=2031')).items).toMatchObject([{ id: manager.id }]);
+});
+
+test('a cost sent while its year is being filled is read in the new currency', async () => {
+  const { id } = await addAppointment(ada, '2033-03-02T14:00:00Z');
+
+  const [, outcome] = await queueBehind(server, () => lockAccounts(server.runtime), [
+    () => admin.post('/benefits/2033/fill', { ...BENEFIT, currency: 'JPY' }),
+    () => admin.raw.put(`/appointments/${id}/outcome`, { status: 'Attended', cost: '10.50' }),
+  ]);
+
+  expect(outcome.body.fields).toEqual({ cost: 'JPY has no decimals.' });
 });
