@@ -1,6 +1,8 @@
 import type {
   AuditEntry,
   AuditQuery,
+  CodeAnswer,
+  CodeRequest,
   HomeCounts,
   ManagedUser,
   Me,
@@ -10,7 +12,23 @@ import type {
   UserQuery,
 } from '@docketwell/domain';
 
+export interface SessionUser extends Me {
+  /** What to add to this device's clock to get the server's. */
+  clockSkewMs?: number;
+}
+
 export interface AccountsApi {
+  auth: {
+    /** The saved user, without waiting for the server where the device has one. */
+    restore(): Promise<SessionUser | null>;
+    requestCode(request: CodeRequest): Promise<void>;
+    verify(answer: CodeAnswer): Promise<void>;
+    refresh(): Promise<void>;
+    /** Succeeds without a connection too. */
+    signOut(): Promise<void>;
+    /** Gives the user after each sign-in and refresh, and null when the server has ended the sign-in. */
+    watch(listener: (user: SessionUser | null) => void): () => void;
+  };
   me: {
     get(): Promise<Me>;
     homeCounts(): Promise<HomeCounts>;

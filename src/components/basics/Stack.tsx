@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { GAP } from '../../constants/theme';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof GAP;
+  /** Takes the room that its neighbours leave. */
+  fill?: boolean;
+}
+
+export function Stack({ gap = 'md', fill, style, ...rest }: Props): ReactElement {
+  return <View {...rest} style={[{ gap: GAP[gap] }, fill && styles.fill, style]} />;
+}
+
+export function Inline({ wrap, gap = 'sm', style, ...rest }: Props & { wrap?: boolean }): ReactElement {
+  return <Stack {...rest} gap={gap} style={[styles.inline, wrap && styles.wrap, style]} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});

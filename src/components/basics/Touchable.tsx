@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useTask } from '../../hooks/useTask';
+
+export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+  /** May return a promise: see `useTask`. */
+  onPress(): unknown;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode | ((busy: boolean) => ReactNode);
+}
+
+/** Everything that can be pressed is one of these. */
+export function Touchable({ onPress, style, children, disabled, ...rest }: TouchableProps): ReactElement {
+  const [run, busy] = useTask(onPress);
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      disabled={disabled}
+      onPress={run}
+      style={({ pressed, hovered }) => [style, hovered && styles.hovered, pressed && styles.pressed, disabled && styles.disabled]}
+    >
+      {typeof children === 'function' ? children(busy) : children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  hovered: { opacity: 0.96 },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.5 },
+});

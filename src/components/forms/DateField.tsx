@@ -1,0 +1,41 @@
+import { calendarDateField, type CalendarDate } from '@docketwell/domain';
+import type { ReactElement } from 'react';
+import { usePalette } from '../../hooks/useTheme';
+import { useToday } from '../../hooks/useUser';
+import { useApp } from '../../stores/context';
+import type { DateInputProps } from '../../types/device';
+import { weekdayDate } from '../../utils/dates';
+import { IconButton, InputFrame } from '../basics';
+import { Field, useField, type FieldProps } from './Field';
+
+/** A date input holds half-typed dates too. */
+export function wholeDate(typed: string | null): CalendarDate | undefined {
+  return calendarDateField.safeParse(typed).data;
+}
+
+type BoxProps = Omit<DateInputProps, 'text' | 'today' | 'color' | 'scheme'> & { clearable?: boolean };
+
+export function DateBox({ clearable, ...input }: BoxProps): ReactElement {
+  const { DateInput } = useApp().device;
+  const { text, quiet, scheme } = usePalette();
+  const today = useToday();
+  const date = wholeDate(input.value);
+  const clears = clearable && !!input.value && !input.disabled;
+
+  return (
+    <InputFrame invalid={input.invalid} endsInButton={clears}>
+      <DateInput {...input} text={date ? weekdayDate(date, today) : 'Choose a date'} today={today} color={input.value ? text : quiet} scheme={scheme} />
+      {clears && <IconButton label="Clear the date" icon="close-circle" ground="none" onPress={() => input.onChange('')} />}
+    </InputFrame>
+  );
+}
+
+export function DateField(props: FieldProps): ReactElement {
+  const { label, optional, onSubmit } = props;
+  const { value, onChange, error, disabled } = useField<string>(props);
+  return (
+    <Field {...props} error={error}>
+      <DateBox {...{ label, value, onChange, onSubmit, disabled }} invalid={!!error} clearable={optional} />
+    </Field>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FILL, TOUCH_SIZE } from '../../constants/layout';
+import { InFrontContext } from '../../hooks/data/reads';
+import { useAtDesk, usePalette } from '../../hooks/useTheme';
+import type { Action, Actions } from '../../types/ui';
+import { AppText, Button, IconButton, Inline } from '../basics';
+import { MenuButton } from '../sheets';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A `tab` has no way back. A `section` has none at a desk, where the sidebar leads to it. */
+  place?: 'tab' | 'section';
+  trailing?: ReactNode;
+  /** The screen's main action: a button here at a desk, and a floating one on a phone. */
+  action?: Action | false;
+  menu?: Actions;
+}
+
+const LONG_TITLE = 20;
+
+export function Header({ title, subtitle, place, trailing, action, menu = [] }: HeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const atDesk = useAtDesk();
+  const { scheme } = usePalette();
+  const underStatusBar = [use(InFrontContext), useSafeAreaInsets().top > 0].every(Boolean);
+  const leadsBack = place === undefined || (place === 'section' && !atDesk);
+
+  return (
+    <Inline gap="md" style={styles.header}>
+      {underStatusBar && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
+      {leadsBack && <IconButton label="Back" icon="arrow-back" onPress={navigation.goBack} />}
+      <View style={FILL}>
+        <AppText role="heading" type={title.length > LONG_TITLE && !atDesk ? 'strong' : 'title'} numberOfLines={2}>{title}</AppText>
+        {!!subtitle && <AppText type="small" tone="quiet" numberOfLines={1}>{subtitle}</AppText>}
+      </View>
+      <Inline>
+        {trailing}
+        {atDesk && action && <Button {...action} compact />}
+        <MenuButton title={title} actions={menu} ground="field" />
+      </Inline>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ header: { minHeight: TOUCH_SIZE + 4 } });

@@ -1,0 +1,42 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FLOATING_CLEARANCE, READABLE } from '../../constants/layout';
+import { BRAND, CORNER, GAP, ON_BRAND } from '../../constants/theme';
+import { PaletteContext } from '../../hooks/useTheme';
+import { Stack } from '../basics';
+import { usePullToRefresh } from './usePullToRefresh';
+
+export function BrandSurface({ children, ...rest }: ViewProps): ReactElement {
+  return (
+    <LinearGradient {...rest} colors={BRAND.gradient} start={{ x: 0.2, y: 0 }} end={{ x: 0.8, y: 1 }}>
+      <PaletteContext value={ON_BRAND}>{children}</PaletteContext>
+    </LinearGradient>
+  );
+}
+
+export function Hero({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <BrandSurface style={[styles.hero, { paddingTop: useSafeAreaInsets().top + GAP.gutter }]}>
+      <Stack gap="xs" style={styles.column}>{children}</Stack>
+    </BrandSurface>
+  );
+}
+
+/** A gradient head whose edge the first card overlaps. */
+export function HeroScreen({ hero, children }: { hero: ReactNode; children: ReactNode }): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + FLOATING_CLEARANCE;
+  return (
+    <ScrollView refreshControl={usePullToRefresh()}>
+      <Hero>{hero}</Hero>
+      <Stack style={[styles.column, styles.overlap, { paddingBottom }]}>{children}</Stack>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingBottom: GAP.xxxl + GAP.xs, borderBottomLeftRadius: CORNER.hero, borderBottomRightRadius: CORNER.hero },
+  column: { ...READABLE, paddingHorizontal: GAP.gutter },
+  overlap: { marginTop: -CORNER.hero },
+});

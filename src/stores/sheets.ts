@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { createStore, type StoreApi } from 'zustand';
+
+export interface OpenSheet {
+  id: number;
+  content: ReactNode;
+  closing: boolean;
+  close(): void;
+  /** Call it once the sheet has left the screen. */
+  finish(): void;
+}
+
+/** Resolves with what the content passed to `close`, or with undefined when the user dismisses the sheet. */
+export type ShowSheet = <Result = void>(render: (close: (result: Result) => void) => ReactNode) => Promise<Result | undefined>;
+
+export interface Sheets {
+  /** Lowest first. */
+  stack: OpenSheet[];
+  show: ShowSheet;
+}
+
+export function createSheets(): StoreApi<Sheets> {
+  let lastId = 0;
+
+  return createStore<Sheets>((set, get) => ({
+    stack: [],
+    show: <Result>(render: (close: (result: Result) => void) => ReactNode) =>
+      new Promise<Result | undefined>((resolve) => {
+        const id = ++lastId;
+        let outcome: Result | undefined;
+
+        function close(result?: Result): void {
+          outcome ??= result;
+          set({ stack: get().stack.map((sheet) => (sheet.id === id ? { ...sheet, closing: true } : sheet)) });
+        }
+        function finish(): void {
+          set({ stack: get().stack.filter((sheet) => sheet.id !== id) });
+          resolve(outcome);
+        }
+        set({ stack: [...get().stack, { id, content: render(close), closing: false, close: () => close(), finish }] });
+      }),
+  }));
+}

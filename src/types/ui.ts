@@ -1,0 +1,28 @@
+import type Ionicons from '@expo/vector-icons/Ionicons';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+export type Tint = 'teal' | 'blue' | 'violet' | 'amber' | 'green' | 'red' | 'grey';
+
+export interface Look {
+  icon: IconName;
+  tint: Tint;
+}
+
+/** Something that the user can do. While a returned promise is pending its control is busy, and a rejection is shown. */
+export interface Action {
+  label: string;
+  icon?: IconName;
+  destructive?: boolean;
+  disabled?: boolean;
+  onPress(): unknown;
+}
+
+/** An action that does not apply is given as a falsy value, and drops out. */
+export type Actions = readonly (Action | false | null | undefined)[];
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+}
