@@ -2,7 +2,12 @@ import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: ['src/main.ts', 'src/admin.ts', 'src/features/search/textReader.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/admin.ts',
+    'src/features/documents/containerReader.ts',
+    'src/features/search/textReader.ts',
+  ],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

@@ -1,16 +1,12 @@
 import { downloadName, type DocumentLink } from '@docketwell/domain';
 
-// What Windows refuses, and the direction marks that can disguise an extension.
-const UNSAFE = /[<>:"/\\|?*\p{Cc}\p{Bidi_Control}]/gu;
+// Windows keeps these for its devices.
 const DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d) *(\.|$)/i;
 // File systems take 255 bytes, and macOS stores an accent as a sign of its own.
 const MAX_STEM_BYTES = 150;
 
 function safeStem(stem: string): string {
-  const safe = stem
-    .replace(UNSAFE, '_')
-    .replace(/^[.\s]+/, '')
-    .replace(DEVICE_NAME, '_$&');
+  const safe = stem.replace(/^[.\s]+/, '').replace(DEVICE_NAME, '_$&');
   const { read } = new TextEncoder().encodeInto(safe, new Uint8Array(MAX_STEM_BYTES));
   return safe.slice(0, read) || 'document';
 }

@@ -12,7 +12,7 @@ import type { Call } from '../../call';
 import type { CaseRow } from '../../db/models/legal';
 import { allOf, sql } from '../../db/sql';
 import { audit, changeOf, type AuditDraft } from '../audit/record';
-import { mailNotice, notify } from '../notices/notify';
+import { mailNotice, notify, retractAssignments } from '../notices/notify';
 import { idsActingAs } from '../users/standing';
 import { LIVE } from './filters';
 import { lockCases } from './scope';
@@ -43,6 +43,7 @@ export async function assignCases(call: Call, cases: [CaseRow, ...CaseRow[]], la
     await db.Case.update(assigned, { where: { id, status } });
   }
 
+  if (former) await retractAssignments(call, former.id, id);
   await notify(
     call,
     id.map((caseId) => ({ userId: lawyerId, kind: 'case_assigned', caseId })),
@@ -73,6 +74,8 @@ export function handOverCases(
       refuse(conflict('stale', 'Some of these cases were closed or reassigned meanwhile, so none was moved.'));
     }
     await assignCases(call, [first, ...rest], toLawyerId);
+    // The lawyer is a field of the form, so a form opened before the handover must not undo it.
+    await call.db.Case.increment('version', { where: { id: [first, ...rest].map(({ id }) => id) } });
     return { moved };
   });
 }

@@ -1,20 +1,18 @@
 import { createReadStream } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { DOC, DOCUMENT_MIME_TYPES, PDF } from '@docketwell/domain';
-import CFB from 'cfb';
 import { fileTypeFromFile } from 'file-type';
+import { runIsolated } from '../../isolation/runIsolated';
+import type { ContainerFacts } from './containerReader';
 
 const SAME_AS: Record<string, string> = { 'image/apng': 'image/png', 'image/heif': 'image/heic' };
 
-/** Word, Excel and installers share one container, and only Word's holds this stream at its root. */
+const CONTAINER_READER = new URL('containerReader', import.meta.url);
+const CONTAINER_LIMITS = { maxSeconds: 30, maxBytes: 384 * 1024 * 1024 };
+
 async function isWordContainer(path: string): Promise<boolean> {
-  const bytes = await readFile(path);
-  try {
-    return CFB.find(CFB.read(bytes, { type: 'buffer' }), '/WordDocument') !== null;
-  } catch {
-    return false;
-  }
+  const facts = await runIsolated<string, ContainerFacts>(CONTAINER_READER, { input: path, limits: CONTAINER_LIMITS });
+  return facts?.isWord ?? false;
 }
 
 /** Readers accept a header anywhere in the first 1,024 bytes. A web page that merely quotes one is no PDF. */

@@ -27,16 +27,16 @@ export function keyDatesOf({ db }: Call, { id, caseId }: ProcedureRow): Promise<
   return db.KeyDate.findAll({ where: { caseId, procedureId: id } });
 }
 
-/** `held` are the procedure's key dates so far. A procedure that records a date's outcome is not itself a hearing to come. */
+/** `held` are the procedure's key dates so far. Unless `mayAnnounce`, it gains no hearing to come. */
 export async function syncProcedureDates(
   call: Call,
   procedure: ProcedureRow,
-  { held, recordsOutcome = false }: { held: KeyDateRow[]; recordsOutcome?: boolean },
+  { held, mayAnnounce }: { held: KeyDateRow[]; mayAnnounce: boolean },
 ): Promise<void> {
   const origin = { caseId: procedure.caseId, procedureId: procedure.id, procedureKind: procedure.kind };
   const nextAction = held.find(({ source }) => source === 'next_action');
   const hearing = held.find(({ source }) => source === 'hearing_ahead');
-  const hearingDate = recordsOutcome ? null : hearingAheadDate(procedure, call.today, hearing?.date);
+  const hearingDate = hearing || mayAnnounce ? hearingAheadDate(procedure, call.today, hearing?.date) : null;
 
   await setKeyDate(call, nextAction, { ...origin, source: 'next_action' }, procedure.nextActionDate);
   await setKeyDate(call, hearing, { ...origin, source: 'hearing_ahead' }, hearingDate);

@@ -7,6 +7,7 @@ import { lockCase } from '../cases/scope';
 import { markNoticesRead } from '../notices/notify';
 import { addToSearch, messageEntry } from '../search/entries';
 import { readMessage } from './presenter';
+import { messagesBeforeAccount } from './unread';
 
 async function advanceReadPosition(call: Call, caseId: string, position: number): Promise<void> {
   await call.db.run(sql`
@@ -54,7 +55,11 @@ export async function sendMessage(call: Call, caseId: string, { body, documentId
 export function markMessagesRead(call: Call, caseId: string, position = Infinity): Promise<void> {
   return call.db.transaction(async () => {
     const { messageCount } = await lockCase(call, caseId);
-    await advanceReadPosition(call, caseId, Math.min(position, messageCount));
+    // Reading the first message must not make unread those that are older than the account.
+    const { older } = await call.db.one<{ older: number }>(
+      sql`SELECT ${messagesBeforeAccount(call.caller)} AS older FROM cases c WHERE c.id = ${caseId}`,
+    );
+    await advanceReadPosition(call, caseId, Math.max(older, Math.min(position, messageCount)));
     call.live.hint([call.caller.id], { topic: 'legal', caseId });
   });
 }

@@ -37,6 +37,13 @@ export function retractNotices({ db }: Call, targetId: string): Promise<void> {
   return db.run(sql`DELETE FROM notices WHERE target_id = ${targetId}`);
 }
 
+/** A former lawyer who is also an officer still sees the cases, but they are no longer theirs. */
+export function retractAssignments({ db }: Call, lawyerId: string, caseIds: string[]): Promise<void> {
+  return db.run(
+    sql`DELETE FROM notices WHERE user_id = ${lawyerId} AND kind = 'case_assigned' AND case_id = ANY (${caseIds})`,
+  );
+}
+
 /** The user `u` can get this kind of e-mail. */
 export function wantsMail(kind: MailKind): Sql {
   return sql`u.active AND ${kind} <> ALL (u.muted_mail)`;

@@ -57,7 +57,8 @@ export async function addProcedure(call: Call, caseId: string, input: ProcedureI
     await addToSearch(db, [procedureEntry(procedure)]);
 
     if (closesKeyDateId) await closeKeyDate(call, caseId, closesKeyDateId);
-    await syncProcedureDates(call, procedure, { held: [], recordsOutcome: !!closesKeyDateId });
+    // A procedure that records a date's outcome is not itself a hearing to come.
+    await syncProcedureDates(call, procedure, { held: [], mayAnnounce: !closesKeyDateId });
     if (time ?? label)
       await db.KeyDate.update({ time, label }, { where: { caseId, procedureId: procedure.id, source: 'next_action' } });
 
@@ -91,7 +92,8 @@ export async function editProcedure(
 
     await procedure.update({ ...fields, version: version + 1, editedAt: call.clock() });
     await audit(call, entryFor(procedure, { action: 'update', ...change }));
-    await syncProcedureDates(call, procedure, { held: await keyDatesOf(call, procedure) });
+    const mayAnnounce = 'date' in change.after || 'kind' in change.after;
+    await syncProcedureDates(call, procedure, { held: await keyDatesOf(call, procedure), mayAnnounce });
     await updateInSearch(call.db, [procedureEntry(procedure)]);
     await correctNotices(call, id, procedure.kind);
     await recordActivity(call, legalCase, await datesOfCase(call, legalCase.id));
