@@ -16,13 +16,16 @@ export interface WebAppSource {
   origin?: string;
 }
 
+/** The longest form, all in emoji that JSON escapes to twelve bytes each, takes half of this. */
+const MAX_JSON_BYTES = 256 * 1024;
+
 function apiRouter(runtime: Runtime): Router {
   const router = express.Router();
   router.use(logRequests(runtime.log), (_req, res, next) => {
     res.set('Cache-Control', 'no-store');
     next();
   });
-  router.use(express.json({ limit: '100kb' }));
+  router.use(express.json({ limit: MAX_JSON_BYTES }));
   router.use('/auth', cookieParser());
 
   for (const { name, handle } of ROUTES) {

@@ -1,6 +1,7 @@
 import type { Server as HttpServer } from 'node:http';
-import { LIVE_PATH, type LiveEvents } from '@docketwell/domain';
+import { LIVE_PATH, ProblemError, type LiveEvents } from '@docketwell/domain';
 import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Pool, PoolClient } from 'pg';
 import { Server } from 'socket.io';
 import type { Live } from './call';
 import { openPool } from './db/pool';
@@ -10,8 +11,18 @@ import type { Services } from './services';
 
 export interface LiveServer extends Live {
   attach(http: HttpServer): void;
-  /** Ends every socket, then closes the HTTP server once its requests in flight are answered. */
   close(): Promise<void>;
+}
+
+/** The adapter calls `connect` for the one connection that it listens on, and again whenever that is lost. */
+function adapterPool(pool: Pool, onListening: () => void): Pool {
+  async function connect(): Promise<PoolClient> {
+    const client = await pool.connect();
+    onListening();
+    // The adapter never hands a lost connection back, so a few outages would use the pool up.
+    return client.once('end', () => client.release(true));
+  }
+  return { connect, query: pool.query.bind(pool) } as Pool;
 }
 
 export function createLiveServer(services: Services): LiveServer {
@@ -23,15 +34,23 @@ export function createLiveServer(services: Services): LiveServer {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: 4096,
-    adapter: createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'live hint lost') }),
+    adapter: createAdapter(adapterPool(pool, reconnectEverybody), {
+      errorHandler: (err) => log.warn({ err }, 'live hint lost'),
+    }),
   });
+
+  /** While it was not listening, this process missed hints and sign-outs. An app that reconnects shows its token and reads again. */
+  function reconnectEverybody(): void {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  }
 
   io.use((socket, next) => {
     authenticate(services, socket.handshake.auth.token)
       .then((caller) => socket.join([caller.id, caller.sessionId]))
       .then(
         () => next(),
-        () => next(new Error('signed_out')),
+        // An app that is refused gives up, but one whose connection closes tries again.
+        (error: unknown) => (error instanceof ProblemError ? next(new Error(error.problem.code)) : socket.conn.close()),
       );
   });
 
@@ -54,7 +73,8 @@ export function createLiveServer(services: Services): LiveServer {
       io.attach(http);
     },
     async close() {
-      await io.close();
+      // It would wait half a minute for the goodbye of a phone that has lost its signal.
+      void io.close();
       await pool.end();
     },
   };

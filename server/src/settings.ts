@@ -11,7 +11,8 @@ export function isLoopback(url: string): boolean {
 function isTimeZone(name: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone: name });
-    return /^[a-z]/i.test(name);
+    // PostgreSQL reads offsets and abbreviations such as CET or IST differently from Node.
+    return name === 'UTC' || name.includes('/');
   } catch {
     return false;
   }

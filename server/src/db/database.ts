@@ -12,7 +12,7 @@ export interface Database extends AccountModels, LegalModels, MedicalModels, Doc
   sequelize: Sequelize;
 }
 
-export async function connectDatabase(databaseUrl: string): Promise<Database> {
+async function signIn(databaseUrl: string): Promise<Sequelize> {
   const sequelize = new Sequelize(databaseUrl, {
     logging: false,
     pool: { max: 10, acquire: CONNECT_TIMEOUT_MS },
@@ -20,7 +20,12 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
     dialectOptions: { connectionTimeoutMillis: CONNECT_TIMEOUT_MS, options: '-c jit=off' },
     define: { underscored: true, timestamps: false, freezeTableName: true },
   });
-  await sequelize.authenticate().catch((cause: Error) => {
+  await sequelize.authenticate();
+  return sequelize;
+}
+
+export async function connectDatabase(databaseUrl: string): Promise<Database> {
+  const sequelize = await signIn(databaseUrl).catch((cause: Error) => {
     throw new SetupError(`Check DATABASE_URL: PostgreSQL cannot be reached there (${cause.message}).`, { cause });
   });
 

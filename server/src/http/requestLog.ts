@@ -18,7 +18,8 @@ export function logRequests(log: Log): RequestHandler {
     res.set('X-Request-Id', requestId).once('close', () => {
       const { route, userId } = res.locals;
       const ms = Math.round(performance.now() - startedAt);
-      log.info({ requestId, route, userId, ip, status: res.statusCode, ms }, 'request');
+      const outcome = res.writableEnded ? { status: res.statusCode } : { cutShort: true };
+      log.info({ requestId, route, userId, ip, ...outcome, ms }, 'request');
     });
     next();
   };

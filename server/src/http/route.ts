@@ -4,6 +4,8 @@ import type { z } from 'zod';
 import { todayFor, type Call, type Runtime } from '../call';
 import { authenticate } from './authenticate';
 import { idempotencyKeyOf } from './idempotency';
+import { limitSignIn } from './signInLimits';
+import { limitUser } from './userLimits';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 type Parse = <Schema extends z.ZodType>(schema: Schema) => z.output<Schema>;
@@ -40,7 +42,7 @@ export function inputOf(req: Request, res: Response): Input {
 const ID = idField();
 
 export function publicRoute(name: Route['name'], handle: Handler<Runtime>): Route {
-  return { name, handle };
+  return { name, handle: (runtime, input) => limitSignIn(runtime, name, input.req, () => handle(runtime, input)) };
 }
 
 export async function authorize(runtime: Runtime, req: Request, roles: readonly Role[]): Promise<Call> {
@@ -52,7 +54,14 @@ export async function authorize(runtime: Runtime, req: Request, roles: readonly 
 
 /** A route for signed-in callers who hold one of the roles. */
 export function route(name: Route['name'], roles: readonly Role[], handle: Handler<Call>): Route {
-  return { name, handle: async (runtime, input) => handle(await authorize(runtime, input.req, roles), input) };
+  return {
+    name,
+    async handle(runtime, input) {
+      const call = await authorize(runtime, input.req, roles);
+      await limitUser(call, name);
+      return handle(call, input);
+    },
+  };
 }
 
 /** A route that answers 201. */

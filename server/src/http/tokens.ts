@@ -11,7 +11,7 @@ const keyOf = ({ settings }: Services): KeyObject => createSecretKey(settings.se
 const secondsNow = ({ clock }: Services): number => Math.floor(clock().getTime() / 1000);
 
 /** The purpose keeps a hash made for one job from passing as another's. */
-export function keyedHash(services: Services, purpose: 'code' | 'refresh', text: string): string {
+export function keyedHash(services: Services, purpose: 'code' | 'refresh' | 'limit', text: string): string {
   return createHmac('sha256', keyOf(services)).update(`${purpose}:${text}`).digest('base64url');
 }
 

@@ -14,7 +14,7 @@ export interface UploadLimit {
 }
 
 const MALFORMED = invalid('file', 'Send one file, in a multipart field named "file".');
-const FIELD_LIMITS = { fields: 10, fieldSize: 4096 };
+const FIELD_LIMITS = { fields: 10, fieldSize: 4096, fieldNestingDepth: 0 };
 const ROOM_FOR_FIELDS = 64 * 1024;
 
 /** Streams the request's one file to disk, hands it to `use`, and deletes it afterwards unless `use` kept it. */

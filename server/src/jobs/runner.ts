@@ -5,6 +5,8 @@ import { dropExpiredSessions } from '../features/auth/sessions';
 import { queueMorningDigests } from '../features/notices/digest';
 import { dropOldNotices } from '../features/notices/inbox';
 import { indexDocumentText } from '../features/search/documentText';
+import { dropLapsedAllowances } from '../http/rateLimits';
+import { freeAbandonedJobs } from './abandoned';
 import { jobLogger } from './jobLogger';
 import type { JobPayloads } from './queue';
 
@@ -13,7 +15,8 @@ type Tasks = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Prom
 // The crontab is in UTC, so the digest looks often and decides by the organization's clock.
 const CRONTAB = `
 */15 * * * * queue_digests
-17 * * * * tidy_up
+*/5 * * * * recover ?max=1
+17 * * * * tidy_up ?max=1
 `;
 
 /** Resolves with the function that stops the runner. A failed job is retried, ever more slowly, for days. */
@@ -33,11 +36,15 @@ export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> 
     taskList: {
       ...(tasks as TaskList),
       queue_digests: () => queueMorningDigests(runtime),
+      async recover() {
+        await Promise.all([freeAbandonedJobs(runtime), runtime.files.sweep()]);
+      },
       async tidy_up() {
-        await Promise.all([runtime.files.sweep(), dropExpiredSessions(runtime), dropOldNotices(runtime)]);
+        await Promise.all([dropLapsedAllowances(runtime), dropExpiredSessions(runtime), dropOldNotices(runtime)]);
       },
     },
   });
+  await runner.addJob('recover', {}, { maxAttempts: 1 });
 
   return async () => {
     await runner.stop();

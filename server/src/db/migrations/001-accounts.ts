@@ -39,6 +39,13 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_by_user ON sessions (user_id);
 
+-- The columns are rate-limiter-flexible's. Unlogged, since a count is not worth a wait for the disk.
+CREATE UNLOGGED TABLE rate_limits (
+  key text PRIMARY KEY,
+  points integer NOT NULL,
+  expire bigint
+);
+
 -- The live adapter passes an event through this table when it is too large for NOTIFY.
 CREATE TABLE socket_io_attachments (
   id bigserial PRIMARY KEY,
