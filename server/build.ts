@@ -7,6 +7,7 @@ await build({
     'src/admin.ts',
     'src/features/documents/containerReader.ts',
     'src/features/search/textReader.ts',
+    'src/features/imports/sheetReader.ts',
   ],
   entryNames: '[name]',
   outdir: 'dist',

@@ -6,7 +6,9 @@ import { benefitRoutes } from './features/benefits/routes';
 import { caseFileRoutes } from './features/case-file/routes';
 import { caseRoutes } from './features/cases/routes';
 import { documentRoutes } from './features/documents/routes';
+import { exportRoutes } from './features/exports/routes';
 import { homeRoutes } from './features/home/routes';
+import { importRoutes } from './features/imports/routes';
 import { keyDateRoutes } from './features/key-dates/routes';
 import { leaveRoutes } from './features/leave/routes';
 import { messageRoutes } from './features/messages/routes';
@@ -39,4 +41,6 @@ export const ROUTES: readonly Route[] = [
   ...leaveRoutes,
   ...agendaRoutes,
   ...noticeRoutes,
+  ...importRoutes,
+  ...exportRoutes,
 ];

@@ -9,11 +9,21 @@ export const IMPORT_ROLES: Record<ImportKind, Role> = { people: 'admin', provide
 
 export const MAX_IMPORT_ROWS = 50_000;
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
+export const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
 
-export const IMPORT_TOO_LARGE: Problem = {
-  status: 413,
-  code: 'too_large',
-  message: 'This file is larger than 10 MB. Split it and import each part.',
+function tooLarge(reason: string): Problem {
+  return { status: 413, code: 'too_large', message: `${reason} Split it and import each part.` };
+}
+
+export const IMPORT_TOO_LARGE = tooLarge('This file is larger than 10 MB.');
+export const TOO_MANY_ROWS = tooLarge('This file has more than 50,000 rows.');
+export const WORKBOOK_TOO_LARGE = tooLarge('This file holds too much once it is unpacked.');
+
+export const UNREADABLE_SHEET: Problem = {
+  status: 415,
+  code: 'unreadable_sheet',
+  message:
+    'This file cannot be read. In your spreadsheet program, choose Save As, then "CSV UTF-8" or "Excel Workbook (.xlsx)", without a password.',
 };
 
 export const importOptions = z.object({

@@ -10,6 +10,7 @@ import { documents } from './migrations/004-documents';
 import { audit } from './migrations/005-audit';
 import { notices } from './migrations/006-notices';
 import { search } from './migrations/007-search';
+import { imports } from './migrations/008-imports';
 import { openPool } from './pool';
 
 /** A released migration never changes: add another. */
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, string> = {
   '005-audit': audit,
   '006-notices': notices,
   '007-search': search,
+  '008-imports': imports,
 };
 
 /** Processes that start together take turns, and a failed migration leaves the tables as they were. */

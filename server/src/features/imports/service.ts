@@ -1,0 +1,40 @@
+import type { ImportKind, ImportOptions, ImportResult } from '@docketwell/domain';
+import type { Call } from '../../call';
+import type { Sheet } from '../spreadsheets/readSheet';
+import { importCases } from './cases';
+import { importPeople } from './people';
+import { importProviders } from './providers';
+import { ImportReport } from './report';
+
+type Importer<Kind extends ImportKind> = (
+  call: Call,
+  report: ImportReport<Kind>,
+  options: ImportOptions,
+) => Promise<void>;
+
+const IMPORTERS: { [Kind in ImportKind]: Importer<Kind> } = {
+  people: importPeople,
+  providers: importProviders,
+  cases: importCases,
+};
+
+class RollBack extends Error {}
+
+/** A dry run is the real run rolled back, so the two cannot disagree. Mails, notices and hints all wait for a commit. */
+export async function runImport<Kind extends ImportKind>(
+  call: Call,
+  kind: Kind,
+  sheet: Sheet<Kind>,
+  options: ImportOptions,
+): Promise<ImportResult> {
+  const report = new ImportReport(kind, sheet);
+  try {
+    await call.db.transaction(async () => {
+      await IMPORTERS[kind](call, report, options);
+      if (options.dryRun || report.hasProblems) throw new RollBack();
+    });
+  } catch (error) {
+    if (!(error instanceof RollBack)) throw error;
+  }
+  return report.result();
+}
