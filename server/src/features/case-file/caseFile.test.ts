@@ -31,17 +31,38 @@ test('the file holds the whole case as one page that links its documents, and ta
   const { pageName, page, documents } = await download(lawyer, path);
   expect(pageName).toBe(`${legalCase.number}.html`);
   expect(documents).toEqual({ 'documents/حكم نهائي.png': file.bytes });
-  for (const text of ['Société v. شركة النور', 'In progress', 'Adjourned', '20 May 2027', 'Well received', '1 Mar 2027, 22:30', 'Case assigned', `href="documents/${encodeURIComponent(file.name)}"`, createHash('sha256').update(file.bytes).digest('hex')]) {
+  for (const text of [
+    'Société v. شركة النور',
+    'In progress',
+    'Adjourned',
+    '20 May 2027',
+    'Well received',
+    '1 Mar 2027, 22:30',
+    'Case assigned',
+    `href="documents/${encodeURIComponent(file.name)}"`,
+    createHash('sha256').update(file.bytes).digest('hex'),
+  ]) {
     expect(page).toContain(text);
   }
   expect((await itemsOf(officer, `${path}/history`))[0]).toMatchObject({ action: 'export', userId: lawyer.id });
+});
+
+test('the dates that a closed case left unfinished are not printed as open', async () => {
+  const { path } = await assignedCase({ firstHearingDate: '2027-03-10' });
+  expect((await download(officer, path)).page).toContain('· Open');
+
+  await officer.post(`${path}/status`, { status: 'Closed' });
+  expect((await download(officer, path)).page).toContain('· Not done when the case was closed');
 });
 
 test('what people typed stays text', async () => {
   const markup = '"><img src=x><%= 1 %>';
   const { caseId, path } = await assignedCase({ title: markup, courtRef: markup, description: markup.repeat(9) });
   const author = await server.person(['legal_officer'], { fullName: markup });
-  await author.post(`${path}/procedures`, procedure({ description: markup, nextActionDate: '2027-04-01', nextActionLabel: markup }));
+  await author.post(
+    `${path}/procedures`,
+    procedure({ description: markup, nextActionDate: '2027-04-01', nextActionLabel: markup }),
+  );
   const { id } = await attach(author, { caseId, title: markup, fileName: markup });
   await author.post(`${path}/messages`, { body: markup, documentId: id });
 
@@ -80,7 +101,15 @@ test('a deleted document leaves the file, while a deleted procedure stays in its
 test('a thread longer than a page of the API is printed whole and in order', async () => {
   const { caseId, path } = await assignedCase();
   const bodies = Array.from({ length: 450 }, (_, index) => `Note ${index}`);
-  await db.Message.bulkCreate(bodies.map((body, index) => ({ caseId, body, position: index + 1, senderId: officer.id, sentAt: server.runtime.clock() })));
+  await db.Message.bulkCreate(
+    bodies.map((body, index) => ({
+      caseId,
+      body,
+      position: index + 1,
+      senderId: officer.id,
+      sentAt: server.runtime.clock(),
+    })),
+  );
   expect((await download(officer, path)).page.match(/Note \d+/g)).toEqual(bodies);
 });
 

@@ -42,6 +42,7 @@ export function renderPage(caseFile: CaseFile, timeZone: string): string {
     ...caseFile,
     summary: summaryOf(caseFile.legalCase).filter(([, value]) => value),
     addresses: new Map(addresses),
+    notDone: caseFile.legalCase.status === 'Closed' ? 'Not done when the case was closed' : 'Open',
     timeZone,
     kindLabels: PROCEDURE_KIND_LABELS,
     countOf,

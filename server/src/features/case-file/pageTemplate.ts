@@ -37,7 +37,7 @@ export const PAGE_TEMPLATE = `<!doctype html>
   <tr>
     <th scope="row"><b><%= it.formatDate(keyDate.date) %><% if (keyDate.time) { %>, <%= keyDate.time %><% } %></b></th>
     <td><bdi><%= it.keyDateTitle(keyDate.procedureKind, keyDate.label) %></bdi>
-      <span class="quiet">· <%= keyDate.doneAt ? 'Done' : 'Open' %></span></td>
+      <span class="quiet">· <%= keyDate.doneAt ? 'Done' : it.notDone %></span></td>
   </tr>
   <% } %>
 </table>
