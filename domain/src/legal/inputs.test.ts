@@ -6,8 +6,18 @@ import { procedureChanges, procedureInput } from './procedures';
 const ID = '0b9c7a52-7d0e-4c0b-9d58-3f1f4d1c2a10';
 
 test.each([
-  ['case', caseInput, { title: ' Claim ', courtRef: ' ', lawyerId: '' }, { title: 'Claim', courtRef: null, lawyerId: null }],
-  ['procedure', procedureInput, { kind: 'filing', date: '2027-03-01', description: 'Filed', nextActionDate: '2027-04-01', nextActionTime: '9.30' }, { nextActionTime: '09:30' }],
+  [
+    'case',
+    caseInput,
+    { title: ' Claim ', courtRef: ' ', lawyerId: '' },
+    { title: 'Claim', courtRef: null, lawyerId: null },
+  ],
+  [
+    'procedure',
+    procedureInput,
+    { kind: 'filing', date: '2027-03-01', description: 'Filed', nextActionDate: '2027-04-01', nextActionTime: '9.30' },
+    { nextActionTime: '09:30' },
+  ],
   ['message', messageInput, { documentId: ID.toUpperCase() }, { body: '', documentId: ID }],
 ])('the server accepts a %s as its form has tidied it', (_, schema, typed, tidied) => {
   const sent = schema.parse(typed);
@@ -23,5 +33,7 @@ test('a change needs its version, and gains no field that it did not name', () =
 });
 
 test('cases cannot be handed over to the lawyer who holds them', () => {
-  expect(handoverInput.safeParse({ fromLawyerId: ID, toLawyerId: ID }).error.issues).toMatchObject([{ path: ['toLawyerId'] }]);
+  expect(handoverInput.safeParse({ fromLawyerId: ID, toLawyerId: ID }).error.issues).toMatchObject([
+    { path: ['toLawyerId'] },
+  ]);
 });

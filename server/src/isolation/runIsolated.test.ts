@@ -11,7 +11,10 @@ afterAll(() => rm(folder, { recursive: true }));
 async function run(work, limits = {}) {
   const entry = join(folder, 'entry.mjs');
   const library = JSON.stringify(new URL('serveIsolated.ts', import.meta.url));
-  await writeFile(entry, `import { serveIsolated } from ${library}; await serveIsolated(async (input) => { ${work} });`);
+  await writeFile(
+    entry,
+    `import { serveIsolated } from ${library}; await serveIsolated(async (input) => { ${work} });`,
+  );
   return runIsolated(pathToFileURL(entry), { input: 'hello', limits: { maxSeconds: 25, maxBytes: 300e6, ...limits } });
 }
 

@@ -3,7 +3,8 @@ import { fieldOf, itemsOf, startLegalTeam } from '../../../../dev/testing/legalT
 import { busyEmployee } from '../../../../dev/testing/busyEmployee';
 
 const { server, officer, assignedCase } = await startLegalTeam();
-const hearingFor = (lawyer, firstHearingDate) => officer.post('/cases', { title: 'Secret merger', lawyerId: lawyer.id, firstHearingDate });
+const hearingFor = (lawyer, firstHearingDate) =>
+  officer.post('/cases', { title: 'Secret merger', lawyerId: lawyer.id, firstHearingDate });
 
 test('the agenda merges a person’s roles in order, with what is overdue on top', async () => {
   const { employee } = await busyEmployee(server, ['lawyer']);
@@ -16,7 +17,10 @@ test('the agenda merges a person’s roles in order, with what is overdue on top
     { kind: 'leave', date: '2027-03-08', status: 'Pending' },
     { kind: 'key_date', date: '2027-03-20' },
   ]);
-  expect(await fieldOf(employee, '/agenda?from=2027-03-09&to=2027-03-19', 'date')).toEqual(['2027-02-28', '2027-03-09']);
+  expect(await fieldOf(employee, '/agenda?from=2027-03-09&to=2027-03-19', 'date')).toEqual([
+    '2027-02-28',
+    '2027-03-09',
+  ]);
   expect(await itemsOf(employee, '/agenda/days?from=2027-03-01&to=2027-03-09')).toEqual([
     { date: '2027-03-04', kinds: ['appointment', 'key_date'] },
     { date: '2027-03-08', kinds: ['leave'] },
@@ -62,6 +66,9 @@ test('reminders and calendar files give the time and a case’s number, and noth
     { at: '2027-03-03T23:00:00.000Z', body: 'You have an appointment tomorrow at 23:30.' },
     { at: '2027-03-14T13:00:00.000Z', body: `${number} has a date tomorrow at 10:00.` },
   ]);
-  expect(calendars).toEqual([expect.stringContaining('DTSTART:20270315T140000Z'), expect.stringContaining('DTSTART:20270305T043000Z')]);
+  expect(calendars).toEqual([
+    expect.stringContaining('DTSTART:20270315T140000Z'),
+    expect.stringContaining('DTSTART:20270305T043000Z'),
+  ]);
   expect(JSON.stringify([reminders, calendars])).not.toContain('Secret');
 });

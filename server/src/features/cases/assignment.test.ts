@@ -7,7 +7,8 @@ const admin = await server.person(['admin']);
 async function lawyerWithThreeCases() {
   const [from, to] = [await server.person(['lawyer']), await server.person(['lawyer'])];
   const ids = [];
-  for (const title of ['One', 'Two', 'Closed']) ids.push((await officer.post('/cases', { title, lawyerId: from.id })).id);
+  for (const title of ['One', 'Two', 'Closed'])
+    ids.push((await officer.post('/cases', { title, lawyerId: from.id })).id);
   await officer.post(`/cases/${ids[2]}/status`, { status: 'Closed' });
   const handOver = (caseIds?) => officer.raw.post('/handovers', { fromLawyerId: from.id, toLawyerId: to.id, caseIds });
   return { from, to, ids, handOver };
@@ -20,7 +21,10 @@ test('reassigning keeps the status, flags New, and takes even their own entries 
   const document = await attach(lawyer, { caseId });
   const next = await server.person(['lawyer']);
 
-  expect(await officer.patch(path, { version: 1, lawyerId: next.id })).toMatchObject({ status: 'InProgress', lawyerSeenAt: null });
+  expect(await officer.patch(path, { version: 1, lawyerId: next.id })).toMatchObject({
+    status: 'InProgress',
+    lawyerSeenAt: null,
+  });
   for (const hidden of [path, `${path}/history`, `/procedures/${entry.id}`, `/documents/${document.id}/content`]) {
     expect((await lawyer.raw.get(hidden)).status).toBe(404);
   }
@@ -34,7 +38,9 @@ test('reassigning keeps the status, flags New, and takes even their own entries 
 
 test('a lawyer is replaced, never cleared', async () => {
   const { path } = await assignedCase();
-  expect((await officer.raw.patch(path, { version: 1, title: 'Other', lawyerId: null })).body.code).toBe('lawyer_required');
+  expect((await officer.raw.patch(path, { version: 1, title: 'Other', lawyerId: null })).body.code).toBe(
+    'lawyer_required',
+  );
   expect((await officer.get(path)).title).toBe('Claim');
 });
 
@@ -44,7 +50,11 @@ test.each([{ active: false }, { roles: ['employee'] }])('a case needs a lawyer o
 
   expect(await fieldOf(officer, '/cases?view=needs_lawyer', 'id')).toContain(caseId);
   expect(await fieldOf(officer, '/lawyers', 'id')).not.toContain(lawyer.id);
-  expect(await itemsOf(officer, '/lawyers?withFormer=true')).toContainEqual({ id: lawyer.id, fullName: lawyer.fullName, assignable: false });
+  expect(await itemsOf(officer, '/lawyers?withFormer=true')).toContainEqual({
+    id: lawyer.id,
+    fullName: lawyer.fullName,
+    assignable: false,
+  });
   expect((await officer.raw.post('/cases', { title: 'Claim', lawyerId: lawyer.id })).status).toBe(400);
 });
 
@@ -60,10 +70,16 @@ test('a handover moves the live cases, audits each, and sends one e-mail', async
 
   expect(await fieldOf(from, '/cases', 'title')).toEqual(['Closed']);
   for (const id of ids.slice(0, 2)) {
-    expect((await itemsOf(to, `/cases/${id}/history`))[0]).toMatchObject({ action: 'assign', before: { lawyerName: from.fullName }, after: { lawyerName: to.fullName } });
+    expect((await itemsOf(to, `/cases/${id}/history`))[0]).toMatchObject({
+      action: 'assign',
+      before: { lawyerName: from.fullName },
+      after: { lawyerName: to.fullName },
+    });
   }
   await jobsDone();
-  expect(server.mails.filter((mail) => mail.to === to.email)).toMatchObject([{ subject: '2 cases were assigned to you' }]);
+  expect(server.mails.filter((mail) => mail.to === to.email)).toMatchObject([
+    { subject: '2 cases were assigned to you' },
+  ]);
 });
 
 test('a handover of chosen cases moves all of them or none', async () => {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { attach, fieldOf, itemsOf, procedure, startLegalTeam } from '../../../../dev/testing/legalTeam';
 
-const { server, db, officer, assignedCase } = await startLegalTeam();
+const { db, officer, assignedCase } = await startLegalTeam();
 
 test('a case needs only a title, and starts Open and civil', async () => {
   expect(await officer.post('/cases', { title: ' Claim ' })).toMatchObject({

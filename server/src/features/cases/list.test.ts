@@ -43,13 +43,24 @@ test('filters combine, the counts agree, and a lawyer cannot filter into another
 
 test('My cases puts the soonest next action first and the undated last, and a date lapses without a write', async () => {
   const { lawyer } = await assignedCase({ title: 'Undated' });
-  for (const [title, nextActionDate] of [['May', '2027-05-20'], ['April', '2027-04-01'], ['April', '2027-04-01'], ['Today', '2027-03-01']]) {
+  for (const [title, nextActionDate] of [
+    ['May', '2027-05-20'],
+    ['April', '2027-04-01'],
+    ['April', '2027-04-01'],
+    ['Today', '2027-03-01'],
+  ]) {
     const { id } = await officer.post('/cases', { title, lawyerId: lawyer.id });
     await lawyer.post(`/cases/${id}/procedures`, procedure({ nextActionDate }));
   }
   expect(await titles(lawyer, { mine: true })).toEqual(['Today', 'April', 'April', 'May', 'Undated']);
 
   server.travelTo('2027-03-02T00:05:00-05:00');
-  expect(await fieldOf(lawyer, '/cases?mine=true', 'nextActionDate')).toEqual(['2027-04-01', '2027-04-01', '2027-05-20', null, null]);
+  expect(await fieldOf(lawyer, '/cases?mine=true', 'nextActionDate')).toEqual([
+    '2027-04-01',
+    '2027-04-01',
+    '2027-05-20',
+    null,
+    null,
+  ]);
   expect(await titles(lawyer, { view: 'overdue' })).toEqual(['Today']);
 });

@@ -1,19 +1,23 @@
 import { createHash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
-import { request } from 'node:http';
 import { expect, test } from 'vitest';
 import { pdfFileOfSize, pngFile } from '../../../../dev/testing/files';
 import { attach, fieldOf, itemsOf, procedure, startLegalTeam } from '../../../../dev/testing/legalTeam';
+import { beginUpload } from '../../../tests/testing/slowUpload';
 
 const { server, officer, assignedCase } = await startLegalTeam();
 const { files } = server.runtime;
-const storedFiles = async () => (await readdir(files.root, { recursive: true, withFileTypes: true })).filter((entry) => entry.isFile()).length;
+const storedFiles = async () =>
+  (await readdir(files.root, { recursive: true, withFileTypes: true })).filter((entry) => entry.isFile()).length;
 
 test('26,214,400 bytes are accepted and come back the same, and one more is refused', async () => {
   const { lawyer, caseId } = await assignedCase();
   const file = await pdfFileOfSize(26_214_400);
   const document = await attach(lawyer, { caseId }, file);
-  expect(document).toMatchObject({ sizeBytes: 26_214_400, sha256: createHash('sha256').update(file.bytes).digest('hex') });
+  expect(document).toMatchObject({
+    sizeBytes: 26_214_400,
+    sha256: createHash('sha256').update(file.bytes).digest('hex'),
+  });
   expect(file.bytes.equals(await lawyer.get(`/documents/${document.id}/content`))).toBe(true);
 
   const before = await storedFiles();
@@ -43,18 +47,37 @@ test.each([
 });
 
 test('an upload that is broken off leaves nothing', async () => {
-  const { lawyer, path } = await assignedCase();
+  const { lawyer, caseId, path } = await assignedCase();
   const before = await storedFiles();
-  const upload = request(`${server.origin}/api/v1/documents`, {
-    method: 'POST',
-    headers: { Authorization: `Bearer ${lawyer.token()}`, 'Content-Type': 'multipart/form-data; boundary=edge' },
-  }).on('error', () => {});
-  upload.write(`--edge\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n%PDF-1.7${' '.repeat(99_000)}`);
+  const upload = await beginUpload(server, lawyer, caseId, await pdfFileOfSize(200_000));
   await expect.poll(storedFiles, { timeout: 10_000 }).toBe(before + 1);
 
-  upload.destroy();
+  upload.hangUp();
   await expect.poll(storedFiles, { timeout: 10_000 }).toBe(before);
   expect(await itemsOf(lawyer, `${path}/documents`)).toEqual([]);
+});
+
+test.each([
+  ['the case is closed', 409, ({ path }) => officer.post(`${path}/status`, { status: 'Closed' })],
+  [
+    'the case is reassigned',
+    404,
+    async ({ path }) => officer.patch(path, { version: 1, lawyerId: (await server.person(['lawyer'])).id }),
+  ],
+  [
+    'the lawyer loses the role',
+    404,
+    async ({ lawyer }) => (await server.person(['admin'])).patch(`/users/${lawyer.id}`, { roles: ['employee'] }),
+  ],
+])('an upload is refused on arrival if meanwhile %s', async (_, status, change) => {
+  const assigned = await assignedCase();
+  const before = await storedFiles();
+  const upload = await beginUpload(server, assigned.lawyer, assigned.caseId, await pdfFileOfSize(200_000));
+  await expect.poll(storedFiles, { timeout: 10_000 }).toBe(before + 1);
+
+  await change(assigned);
+  expect((await upload.finish()).status).toBe(status);
+  expect(await storedFiles()).toBe(before);
 });
 
 test('an upload to the wrong place is refused and leaves nothing', async () => {

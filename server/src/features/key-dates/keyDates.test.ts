@@ -7,9 +7,17 @@ const agenda = (client) => fieldOf(client, '/agenda', 'date');
 test('a filing due in March is the due date, though a hearing in May is the next action', async () => {
   const { lawyer, path } = await assignedCase();
   await lawyer.post(`${path}/procedures`, procedure({ nextActionDate: '2027-05-20' }));
-  await lawyer.post(`${path}/procedures`, procedure({ kind: 'filing', nextActionDate: '2027-03-10', nextActionLabel: 'Reply' }));
+  await lawyer.post(
+    `${path}/procedures`,
+    procedure({ kind: 'filing', nextActionDate: '2027-03-10', nextActionLabel: 'Reply' }),
+  );
 
-  expect(await lawyer.get(path)).toMatchObject({ nextActionDate: '2027-05-20', dueDate: '2027-03-10', dueKind: 'filing', dueLabel: 'Reply' });
+  expect(await lawyer.get(path)).toMatchObject({
+    nextActionDate: '2027-05-20',
+    dueDate: '2027-03-10',
+    dueKind: 'filing',
+    dueLabel: 'Reply',
+  });
   expect(await agenda(lawyer)).toEqual(['2027-03-10', '2027-05-20']);
 });
 
@@ -24,7 +32,8 @@ test('the first hearing is a key date that follows the form and moves no status'
 
 test('a hearing is a key date only when it is recorded ahead of its day', async () => {
   const { lawyer, path } = await assignedCase();
-  for (const date of ['2027-02-28', '2027-03-01', '2027-03-02']) await lawyer.post(`${path}/procedures`, procedure({ date }));
+  for (const date of ['2027-02-28', '2027-03-01', '2027-03-02'])
+    await lawyer.post(`${path}/procedures`, procedure({ date }));
   await lawyer.post(`${path}/procedures`, procedure({ kind: 'filing', date: '2027-03-03' }));
   expect(await agenda(lawyer)).toEqual(['2027-03-02']);
 });
@@ -44,7 +53,10 @@ test('a date stays due until it is marked done, and an unrelated edit does not r
 test('recording an outcome closes the hearing and sets the next, and correcting its wording does not bring it back', async () => {
   const { lawyer, path } = await assignedCase({ firstHearingDate: '2027-03-04' });
   const [hearing] = await itemsOf(lawyer, '/agenda');
-  const outcome = await lawyer.post(`${path}/procedures`, procedure({ date: hearing.date, closesKeyDateId: hearing.id, nextActionDate: '2027-04-15', nextActionTime: '930' }));
+  const outcome = await lawyer.post(
+    `${path}/procedures`,
+    procedure({ date: hearing.date, closesKeyDateId: hearing.id, nextActionDate: '2027-04-15', nextActionTime: '930' }),
+  );
   await officer.patch(`/procedures/${outcome.id}`, { version: 1, description: 'Adjourned by letter' });
 
   expect(await itemsOf(lawyer, `${path}/key-dates`)).toMatchObject([
@@ -65,7 +77,11 @@ test('an outcome cannot close a date of another case', async () => {
 test('editing, closing, reopening and deleting each correct the case, the agenda and the reminders', async () => {
   const { lawyer, path } = await assignedCase();
   const { id } = await officer.post(`${path}/procedures`, procedure({ nextActionDate: '2027-03-10' }));
-  const dates = async () => [(await lawyer.get(path)).dueDate, ...(await agenda(lawyer)), ...(await fieldOf(lawyer, '/reminders', 'at'))];
+  const dates = async () => [
+    (await lawyer.get(path)).dueDate,
+    ...(await agenda(lawyer)),
+    ...(await fieldOf(lawyer, '/reminders', 'at')),
+  ];
   const moved = ['2027-03-16', '2027-03-16', '2027-03-15T13:00:00.000Z'];
   expect(await dates()).toEqual(['2027-03-10', '2027-03-10', '2027-03-09T14:00:00.000Z']);
 

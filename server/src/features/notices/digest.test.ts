@@ -17,7 +17,9 @@ await officer.post(`${closed.path}/status`, { status: 'Closed' });
 const muted = await assignedCase({ firstHearingDate: '2027-03-03' });
 await muted.lawyer.patch('/me/mail', { digest: false });
 
-test('two servers send one digest, from 07:00 local time, to each person who has something due', async ({ onTestFinished }) => {
+test('two servers send one digest, from 07:00 local time, to each person who has something due', async ({
+  onTestFinished,
+}) => {
   const { settings, log, clock } = server.runtime;
   const second = await startServer({ ...(await openServices(settings, log)), clock }, {});
   onTestFinished(second.stop);
@@ -34,7 +36,12 @@ test('two servers send one digest, from 07:00 local time, to each person who has
   const digests = await digestsBy('07:15');
   expect(digests).toHaveLength(3);
   expect(Object.fromEntries(digests.map(({ to, text }) => [to, text.split('\n\n')[0].split('\n')]))).toEqual({
-    [lawyer.email]: ['Overdue: C-2027-0001', 'Today: C-2027-0002', 'Tomorrow: C-2027-0003', 'In seven days: C-2027-0005'],
+    [lawyer.email]: [
+      'Overdue: C-2027-0001',
+      'Today: C-2027-0002',
+      'Tomorrow: C-2027-0003',
+      'In seven days: C-2027-0005',
+    ],
     [officer.email]: expect.arrayContaining(['Today: C-2027-0002, C-2027-0007']),
     [employee.email]: ['You have an appointment tomorrow.'],
   });

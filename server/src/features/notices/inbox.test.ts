@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { attach, fieldOf, itemsOf, procedure, startLegalTeam } from '../../../../dev/testing/legalTeam';
+import { dropOldNotices } from './inbox';
 
 const { server, officer, assignedCase } = await startLegalTeam();
 const kinds = (client) => fieldOf(client, '/notices', 'kind');
@@ -15,7 +16,9 @@ test('everybody on a case is told what happens in it, except whoever did it', as
 
   expect(await kinds(lawyer)).toEqual(['case_status', 'document_added', 'procedure_added', 'case_assigned']);
   expect(await kinds(colleague)).toEqual(['case_status', 'message_sent', 'document_added', 'procedure_added']);
-  expect(await itemsOf(officer, '/notices')).toMatchObject([{ kind: 'message_sent', actorName: lawyer.fullName, caseNumber: legalCase.number, readAt: null }]);
+  expect(await itemsOf(officer, '/notices')).toMatchObject([
+    { kind: 'message_sent', actorName: lawyer.fullName, caseNumber: legalCase.number, readAt: null },
+  ]);
 });
 
 test('a notice is read by opening what it tells of, by itself or with all others, and only by its owner', async () => {
@@ -52,4 +55,27 @@ test('reassigning takes the assignment from the inbox of a lawyer who is also an
 
   await officer.patch(`/cases/${id}`, { version: 1, lawyerId: next.id });
   expect(await kinds(both)).toEqual([]);
+});
+
+test('a case’s notices, dates and reminders leave its former lawyer, and the dates reach the new one', async () => {
+  const { lawyer, path } = await assignedCase({ firstHearingDate: '2027-03-10' });
+  const next = await server.person(['lawyer']);
+  const lengths = (client) =>
+    Promise.all(['/notices', '/agenda', '/reminders'].map(async (list) => (await client.get(list)).items.length));
+  await officer.post(`${path}/messages`, { body: 'Welcome' });
+  expect(await lengths(lawyer)).toEqual([2, 1, 1]);
+
+  await officer.patch(path, { version: 1, lawyerId: next.id });
+  expect([await lengths(lawyer), await unread(lawyer)]).toEqual([[0, 0, 0], 0]);
+  expect(await lengths(next)).toEqual([1, 1, 1]);
+});
+
+test('a notice is kept for 180 days', async () => {
+  const { lawyer, path } = await assignedCase();
+  server.travelTo('2027-03-03T10:00:00Z');
+  await officer.post(`${path}/messages`, { body: 'Welcome' });
+
+  server.travelTo('2027-08-29T10:00:00Z');
+  await dropOldNotices(server.runtime);
+  expect(await kinds(lawyer)).toEqual(['message_sent']);
 });

@@ -14,7 +14,12 @@ async function mailsTo({ email }) {
 test('an assignment is mailed with the case’s number and a link, and nothing else of it', async () => {
   const { lawyer, legalCase } = await assignedCase({ title: 'Secret', opposingParty: 'Secret', courtRef: 'Secret' });
   const mails = await mailsTo(lawyer);
-  expect(mails).toMatchObject([{ subject: `Case ${legalCase.number} was assigned to you`, text: expect.stringContaining(`http://localhost/cases/${legalCase.id}`) }]);
+  expect(mails).toMatchObject([
+    {
+      subject: `Case ${legalCase.number} was assigned to you`,
+      text: expect.stringContaining(`http://localhost/cases/${legalCase.id}`),
+    },
+  ]);
   expect(JSON.stringify(mails)).not.toContain('Secret');
 });
 

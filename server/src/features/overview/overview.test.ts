@@ -16,7 +16,13 @@ await db.User.update({ active: false }, { where: { id: left.lawyer.id } });
 const overview = await officer.get('/overview');
 
 test('the overview counts live cases, and twelve months on the organization’s calendar', () => {
-  expect(overview).toMatchObject({ live: 4, overdue: 1, quiet: 1, needsLawyer: 2, byLawyer: [{ lawyerName: lawyer.fullName, count: 2 }, { count: 1 }] });
+  expect(overview).toMatchObject({
+    live: 4,
+    overdue: 1,
+    quiet: 1,
+    needsLawyer: 2,
+    byLawyer: [{ lawyerName: lawyer.fullName, count: 2 }, { count: 1 }],
+  });
   expect(overview.byMonth[0].month).toBe('2026-04');
   expect(overview.byMonth.slice(8)).toEqual([
     { month: '2026-12', opened: 2, closed: 0 },

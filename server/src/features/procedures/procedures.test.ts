@@ -7,8 +7,13 @@ test('the first procedure shows with its author, and its status move is audited'
   const { lawyer, path } = await assignedCase();
   await lawyer.post(`${path}/procedures`, procedure());
 
-  expect(await itemsOf(officer, `${path}/procedures`)).toMatchObject([{ date: '2027-03-01', authorName: lawyer.fullName, editedAt: null }]);
-  expect((await itemsOf(officer, `${path}/history`))[0]).toMatchObject({ before: { status: 'Assigned' }, after: { status: 'InProgress' } });
+  expect(await itemsOf(officer, `${path}/procedures`)).toMatchObject([
+    { date: '2027-03-01', authorName: lawyer.fullName, editedAt: null },
+  ]);
+  expect((await itemsOf(officer, `${path}/history`))[0]).toMatchObject({
+    before: { status: 'Assigned' },
+    after: { status: 'InProgress' },
+  });
 });
 
 test('the timeline runs from the latest date, and pages through entries of one instant', async () => {
@@ -47,7 +52,11 @@ test('only the department edits, and never from a stale copy', async () => {
   const edit = (client, description) => client.raw.patch(`/procedures/${id}`, { version: 1, description });
 
   expect((await edit(lawyer, 'Mine')).status).toBe(403);
-  expect((await edit(officer, 'Heard')).body).toMatchObject({ version: 2, editedAt: expect.any(String), authorId: lawyer.id });
+  expect((await edit(officer, 'Heard')).body).toMatchObject({
+    version: 2,
+    editedAt: expect.any(String),
+    authorId: lawyer.id,
+  });
   expect((await edit(officer, 'Late')).body.code).toBe('stale');
 });
 
@@ -59,7 +68,10 @@ test('a deleted procedure stays readable in the history, and its documents stay 
   await officer.delete(`/procedures/${id}`);
 
   expect(await itemsOf(lawyer, `${path}/procedures`)).toEqual([]);
-  expect((await itemsOf(lawyer, `${path}/history`))[0]).toMatchObject({ action: 'delete', before: { description: 'Adjourned', authorName: lawyer.fullName } });
+  expect((await itemsOf(lawyer, `${path}/history`))[0]).toMatchObject({
+    action: 'delete',
+    before: { description: 'Adjourned', authorName: lawyer.fullName },
+  });
   expect(await fieldOf(lawyer, `${path}/documents`, 'id')).toEqual([document.id]);
   expect((await lawyer.delete(`/documents/${document.id}`)).deleted).toBe(true);
 });

@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { inReadingOrder } from './readingOrder';
 
 /** Pieces side by side from the left. A space is a gap. */
-const line = (texts) => texts.map((text, index) => ({ text, left: index * 5, width: 5, height: 10, endsLine: index === texts.length - 1 }));
+const line = (texts) =>
+  texts.map((text, index) => ({ text, left: index * 5, width: 5, height: 10, endsLine: index === texts.length - 1 }));
 
 test.each([
   [['د', 'ض', ' ', 'م', 'ك', 'ح'], 'حكم ضد'],

@@ -4,7 +4,10 @@ import { sql } from '../../db/sql';
 
 const { server, db, officer, assignedCase } = await startLegalTeam();
 const hits = (client, q) => itemsOf(client, `/search?${new URLSearchParams({ q })}`);
-const marked = async (client, q) => (await hits(client, q)).map(({ kind, excerpt, matches }) => `${kind}: ${matches.map((span) => excerpt.slice(...span)).join('|')}`);
+const marked = async (client, q) =>
+  (await hits(client, q)).map(
+    ({ kind, excerpt, matches }) => `${kind}: ${matches.map((span) => excerpt.slice(...span)).join('|')}`,
+  );
 
 // Few cases are searched one by one, and many through the text index. Both ways must agree.
 describe.each([1, 600])('a lawyer with %i cases', async (count) => {
@@ -15,7 +18,10 @@ describe.each([1, 600])('a lawyer with %i cases', async (count) => {
     INSERT INTO cases (id, number, title, type, description, status, lawyer_id, opened_on, search_text, created_by, created_at, updated_at)
     SELECT gen_random_uuid(), 'F-' || copy, '', type, '', status, lawyer_id, opened_on, '', created_by, created_at, updated_at
     FROM cases, generate_series(2, ${count}) AS copy WHERE id = ${caseId}`);
-  await lawyer.post(`${path}/procedures`, procedure({ description: 'The expert’s report on late delivery was filed.' }));
+  await lawyer.post(
+    `${path}/procedures`,
+    procedure({ description: 'The expert’s report on late delivery was filed.' }),
+  );
   await officer.post(`${path}/messages`, { body: 'Delivery was late again. 北京法院 👍️thanks' });
   await attach(lawyer, { caseId, title: 'حُكْم المحكمة' });
 
@@ -45,7 +51,10 @@ describe.each([1, 600])('a lawyer with %i cases', async (count) => {
 
   test('is told where each hit is', async () => {
     const place = { caseId, caseNumber: legalCase.number, caseTitle: 'Société du Nord', page: null };
-    expect(await hits(lawyer, 'late')).toMatchObject([{ ...place, title: officer.fullName }, { ...place, title: 'Hearing' }]);
+    expect(await hits(lawyer, 'late')).toMatchObject([
+      { ...place, title: officer.fullName },
+      { ...place, title: 'Hearing' },
+    ]);
   });
 
   test('pages through the hits, newest first, across the volumes of the index', async () => {
