@@ -1,3 +1,4 @@
 export * from './agenda';
 export * from './links';
 export * from './notices';
+export * from './reminders';

@@ -31,3 +31,11 @@ export function caseDocumentDeletionProblem(
   const allowed = hasRole(actor, 'legal_officer') || document.uploadedBy === actor.id;
   return allowed ? closedProblem(legalCase) : forbidden('A lawyer can delete only their own documents.');
 }
+
+export function certificateKeeperProblem(actor: Actor, request: { userId: string }): Problem | null {
+  return request.userId === actor.id ? null : forbidden('Only the employee can change their certificate.');
+}
+
+export function reportKeeperProblem(actor: Actor): Problem | null {
+  return hasRole(actor, 'admin') ? null : forbidden('Only an admin can change a report.');
+}

@@ -51,6 +51,14 @@ export function lawyerProblem(lawyer: Pick<User, 'active' | 'roles'> | null): Pr
   return actsAs(lawyer, 'lawyer') ? null : invalid('lawyerId', 'Choose an active user who has the lawyer role.');
 }
 
+/** `found` counts the lawyer's live cases, or those of them that were chosen. */
+export function handoverProblem(found: number, chosenIds?: readonly string[]): Problem | null {
+  if (found === 0) return conflict('nothing_to_hand_over', 'This lawyer holds no such live case.');
+  return chosenIds && found !== new Set(chosenIds).size
+    ? conflict('stale', 'Some of these cases were closed or reassigned meanwhile, so none was moved.')
+    : null;
+}
+
 export function isNewFor(actor: Actor, legalCase: { lawyerId: string | null; lawyerSeenAt: unknown }): boolean {
   return hasRole(actor, 'lawyer') && legalCase.lawyerId === actor.id && !legalCase.lawyerSeenAt;
 }

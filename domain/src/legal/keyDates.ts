@@ -1,4 +1,4 @@
-import type { CalendarDate, ClockTime, Instant } from '../common';
+import { invalid, type CalendarDate, type ClockTime, type Instant } from '../common';
 import { PROCEDURE_KIND_LABELS, type Procedure, type ProcedureKind } from './procedures';
 
 export type KeyDateSource = 'first_hearing' | 'hearing_ahead' | 'next_action' | 'import';
@@ -14,6 +14,8 @@ export interface KeyDate {
   label: string | null;
   doneAt: Instant | null;
 }
+
+export const KEY_DATE_GONE = invalid('closesKeyDateId', 'That date is no longer on this case.');
 
 /** What follows a hearing, a filing or a follow-up is usually another. What follows a judgement is not. */
 export function keyDateTitle(kind: ProcedureKind | null, label: string | null): string {

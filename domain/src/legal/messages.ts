@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { freeText, idField, orBlank, type Instant } from '../common';
+import { freeText, idField, invalid, orBlank, type Instant } from '../common';
 import type { DocumentLink } from '../documents/records';
 
 export interface Message {
@@ -27,3 +27,5 @@ export type MessageInput = z.output<typeof messageInput>;
 
 /** Without a position, the whole thread counts as read. */
 export const readPosition = z.object({ position: z.int32().nonnegative().optional() });
+
+export const FOREIGN_DOCUMENT = invalid('documentId', 'A message can link only a document of its own case.');

@@ -1,10 +1,9 @@
 import {
-  conflict,
   countOf,
   enforce,
+  handoverProblem,
   lawyerProblem,
   LINKS,
-  refuse,
   statusOnceAssigned,
   type HandoverInput,
 } from '@docketwell/domain';
@@ -18,9 +17,10 @@ import { LIVE } from './filters';
 import { lockCases } from './scope';
 
 /** Gives locked cases, all held by one lawyer or by none, to another. */
-export async function assignCases(call: Call, cases: [CaseRow, ...CaseRow[]], lawyerId: string): Promise<void> {
+export async function assignCases(call: Call, cases: CaseRow[], lawyerId: string): Promise<void> {
   const { db, clock, live } = call;
   const [first] = cases;
+  if (!first) return;
   const former = first.lawyerId ? await db.User.findByPk(first.lawyerId) : null;
   const lawyer = await db.User.findByPk(lawyerId);
   enforce(lawyerProblem(lawyer));
@@ -64,18 +64,14 @@ export function handOverCases(
   { fromLawyerId, toLawyerId, caseIds }: HandoverInput,
 ): Promise<{ moved: number }> {
   return call.db.transaction(async () => {
-    const [first, ...rest] = await lockCases(
+    const cases = await lockCases(
       call,
       allOf(sql`c.lawyer_id = ${fromLawyerId}`, LIVE, caseIds && sql`c.id = ANY (${caseIds})`),
     );
-    if (!first) refuse(conflict('nothing_to_hand_over', 'This lawyer holds no such live case.'));
-    const moved = rest.length + 1;
-    if (caseIds && moved !== new Set(caseIds).size) {
-      refuse(conflict('stale', 'Some of these cases were closed or reassigned meanwhile, so none was moved.'));
-    }
-    await assignCases(call, [first, ...rest], toLawyerId);
+    enforce(handoverProblem(cases.length, caseIds));
+    await assignCases(call, cases, toLawyerId);
     // The lawyer is a field of the form, so a form opened before the handover must not undo it.
-    await call.db.Case.increment('version', { where: { id: [first, ...rest].map(({ id }) => id) } });
-    return { moved };
+    await call.db.Case.increment('version', { where: { id: cases.map(({ id }) => id) } });
+    return { moved: cases.length };
   });
 }

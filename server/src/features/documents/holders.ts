@@ -1,13 +1,13 @@
 import {
   caseDocumentDeletionProblem,
   certificateChangeProblem,
+  certificateKeeperProblem,
   closedProblem,
   enforce,
-  forbidden,
-  hasRole,
   notFound,
   outcomeProblem,
   refuse,
+  reportKeeperProblem,
   type Document,
   type Problem,
 } from '@docketwell/domain';
@@ -65,8 +65,7 @@ async function lockCaseHolder(call: Call, place: Place): Promise<Holder> {
 async function lockCertificateHolder(call: Call, id: string, { ownerUserId }: Place): Promise<Holder> {
   const request = await lockLeaveRequest(call, id);
   if (request.userId !== ownerUserId) refuse(notFound('request'));
-  if (request.userId !== call.caller.id) refuse(forbidden('Only the employee can change their certificate.'));
-  enforce(certificateChangeProblem(request));
+  enforce(certificateKeeperProblem(call.caller, request) ?? certificateChangeProblem(request));
 
   async function link(certificateDocumentId: string | null): Promise<void> {
     await call.db.LeaveRequest.update({ certificateDocumentId }, { where: { id } });
@@ -84,7 +83,7 @@ async function lockReportHolder(call: Call, id: string, { ownerUserId }: Place):
   const appointment = await lockAppointment(call, id);
   const { userId } = appointment;
   if (userId !== ownerUserId) refuse(notFound('appointment'));
-  if (!hasRole(call.caller, 'admin')) refuse(forbidden('Only an admin can change a report.'));
+  enforce(reportKeeperProblem(call.caller));
 
   async function link(reportDocumentId: string | null): Promise<void> {
     await appointment.update({ reportDocumentId });

@@ -1,4 +1,4 @@
-import { invalid, refuse, type Message, type MessageInput } from '@docketwell/domain';
+import { FOREIGN_DOCUMENT, refuse, type Message, type MessageInput } from '@docketwell/domain';
 import type { Call } from '../../call';
 import { sql } from '../../db/sql';
 import { createOnce } from '../../http/idempotency';
@@ -26,7 +26,7 @@ export async function sendMessage(call: Call, caseId: string, { body, documentId
   const id = await createOnce(call, db.Message, async () => {
     const legalCase = await lockCase(call, caseId);
     if (documentId && (await db.Document.count({ where: { id: documentId, caseId, deleted: false } })) === 0) {
-      refuse(invalid('documentId', 'A message can link only a document of its own case.'));
+      refuse(FOREIGN_DOCUMENT);
     }
 
     const [position, sentAt] = [legalCase.messageCount + 1, clock()];

@@ -1,6 +1,6 @@
 import {
   enforce,
-  invalid,
+  KEY_DATE_GONE,
   notFound,
   refuse,
   staleProblem,
@@ -32,7 +32,7 @@ function entryFor({ id, caseId }: ProcedureRow, entry: Pick<AuditDraft, 'action'
 
 async function closeKeyDate(call: Call, caseId: string, id: string): Promise<void> {
   const keyDate = await call.db.KeyDate.findOne({ where: { id, caseId } });
-  await setDone(call, keyDate ?? refuse(invalid('closesKeyDateId', 'That date is no longer on this case.')), true);
+  await setDone(call, keyDate ?? refuse(KEY_DATE_GONE), true);
 }
 
 export async function addProcedure(call: Call, caseId: string, input: ProcedureInput): Promise<Procedure> {
