@@ -12,7 +12,10 @@ export type WithToken = <Result>(request: (accessToken: string) => Promise<Resul
 
 type Held = Partial<SignedIn & { user: SessionUser }>;
 
-export function createAuth(send: Send, { tokens, tabs }: Pick<Device, 'tokens' | 'tabs'>): { auth: Api['auth']; withToken: WithToken } {
+export function createAuth(
+  send: Send,
+  { tokens, tabs }: Pick<Device, 'tokens' | 'tabs'>,
+): { auth: Api['auth']; withToken: WithToken } {
   const listeners = new Set<(user: SessionUser | null) => void>();
   let held: Held | null = null;
   let refreshing: Promise<void> | null = null;
@@ -22,17 +25,22 @@ export function createAuth(send: Send, { tokens, tabs }: Pick<Device, 'tokens' |
     const signedIn = { ...answer, user: { ...answer.user, roles, clockSkewMs: iat * 1000 - Date.now() } };
     held = signedIn;
     await tokens.save(signedIn);
-    listeners.forEach((listener) => listener(signedIn.user));
+    if (held === signedIn) listeners.forEach((listener) => listener(signedIn.user));
   }
 
   async function exchangeRefreshToken(): Promise<void> {
     const asked = held ?? refuse(SIGNED_OUT);
     try {
-      const answer = await send<SignedIn>({ method: 'post', url: '/auth/refresh', data: { refreshToken: asked.refreshToken } });
-      // A sign-out while the answer was on its way stands.
+      const answer = await send<SignedIn>({
+        method: 'post',
+        url: '/auth/refresh',
+        data: { refreshToken: asked.refreshToken },
+      });
+      // A sign-out while the answer is on its way, or being saved, stands.
       if (held === asked) await adopt(answer);
     } catch (error) {
-      if (problemOf(error).status !== 401) throw error;
+      // Only our server ends a sign-in, not a proxy that answers 401 in its place.
+      if (problemOf(error).code !== SIGNED_OUT.code) throw error;
       if (held !== asked) return;
       held = null;
       await tokens.clear();
@@ -42,7 +50,9 @@ export function createAuth(send: Send, { tokens, tabs }: Pick<Device, 'tokens' |
 
   /** One refresh runs at a time, across tabs too, and every other call waits for it. */
   function refresh(): Promise<void> {
-    refreshing ??= (tabs?.inTurn('refresh', exchangeRefreshToken) ?? exchangeRefreshToken()).finally(() => (refreshing = null));
+    refreshing ??= (tabs?.inTurn('refresh', exchangeRefreshToken) ?? exchangeRefreshToken()).finally(
+      () => (refreshing = null),
+    );
     return refreshing;
   }
 
@@ -75,7 +85,9 @@ export function createAuth(send: Send, { tokens, tabs }: Pick<Device, 'tokens' |
       if (held && !held.user) await refresh();
       return held?.user ?? null;
     },
-    requestCode: (data) => send({ method: 'post', url: '/auth/code', data }),
+    async requestCode(data) {
+      await send({ method: 'post', url: '/auth/code', data });
+    },
     verify: async (data) => adopt(await send({ method: 'post', url: '/auth/verify', data })),
     async signOut() {
       const data = { refreshToken: held?.refreshToken };

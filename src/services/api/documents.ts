@@ -9,9 +9,13 @@ export function documentCalls(http: Http, { upload, download }: Transfers): Docu
       list: (caseId, query) => http.get(path`/cases/${caseId}/documents`, query),
       get: (id) => http.get(path`/documents/${id}`),
       openings: (id, query) => http.get(path`/documents/${id}/openings`, query),
-      upload: (fields, file, idempotencyKey, transfer) => upload({ url: '/documents', fields, file, idempotencyKey }, transfer),
+      upload: (fields, file, idempotencyKey, transfer) =>
+        upload({ url: '/documents', fields, file, idempotencyKey }, transfer),
       download: (document, transfer) =>
-        download({ url: path`/documents/${document.id}/content`, name: downloadName(document), mimeType: document.mimeType }, transfer),
+        download(
+          { url: path`/documents/${document.id}/content`, name: downloadName(document), mimeType: document.mimeType },
+          transfer,
+        ),
       remove: (id) => http.delete(path`/documents/${id}`),
     },
   };

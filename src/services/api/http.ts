@@ -1,3 +1,4 @@
+import { idField } from '@docketwell/domain';
 import type { AxiosRequestConfig } from 'axios';
 import type { WithToken } from './auth';
 import type { Send } from './connection';
@@ -12,9 +13,11 @@ export interface Http {
   delete<Result>(url: string): Promise<Result>;
 }
 
-/** Ids come from links too, and must stay one segment of the path whatever they hold. */
-export function path(segments: TemplateStringsArray, ...values: (string | number)[]): string {
-  return String.raw(segments, ...values.map((value) => encodeURIComponent(value)));
+const ID = idField();
+
+/** Ids come from links too. Whatever is not one could name another route, so it goes as a word that the server will not find. */
+export function path(segments: TemplateStringsArray, ...ids: string[]): string {
+  return String.raw(segments, ...ids.map((id) => ID.safeParse(id).data ?? 'unknown'));
 }
 
 export function createHttp(sendAsIs: Send, withToken: WithToken): Http {
@@ -24,7 +27,8 @@ export function createHttp(sendAsIs: Send, withToken: WithToken): Http {
   return {
     send,
     get: (url, params) => send({ url, params }),
-    post: (url, data, idempotencyKey) => send({ method: 'post', url, data, headers: { 'Idempotency-Key': idempotencyKey } }),
+    post: (url, data, idempotencyKey) =>
+      send({ method: 'post', url, data, headers: { 'Idempotency-Key': idempotencyKey } }),
     put: (url, data) => send({ method: 'put', url, data }),
     patch: (url, data) => send({ method: 'patch', url, data }),
     delete: (url) => send({ method: 'delete', url }),

@@ -12,7 +12,10 @@ import { medicalCalls } from './medical';
 import { recordCalls } from './records';
 import { createTransfers } from './transfers';
 
-export function createApi(serverUrl: string, device: Pick<Device, 'tokens' | 'tabs' | 'files'>): { api: Api; records: RecordsApi } {
+export function createApi(
+  serverUrl: string,
+  device: Pick<Device, 'tokens' | 'tabs' | 'files'>,
+): { api: Api; records: RecordsApi } {
   const send = connect(serverUrl, device.tokens.usesCookie);
   const { auth, withToken } = createAuth(send, device);
   const http = createHttp(send, withToken);

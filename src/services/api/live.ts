@@ -5,7 +5,11 @@ import type { WithToken } from './auth';
 
 const RETRY_MS = 5000;
 
-export function listenForHints(serverUrl: string, withToken: WithToken, { onHint, onConnect }: LiveListener): () => void {
+export function listenForHints(
+  serverUrl: string,
+  withToken: WithToken,
+  { onHint, onConnect }: LiveListener,
+): () => void {
   const socket: Socket<LiveEvents> = io(serverUrl, {
     path: LIVE_PATH,
     transports: ['websocket'],

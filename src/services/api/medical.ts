@@ -7,10 +7,10 @@ export function medicalCalls(http: Http): MedicalApi {
       summary: (year) => http.get('/medical/summary', { year }),
       list: (query) => http.get('/benefits', query),
       missing: (query) => http.get('/benefits/missing', query),
-      planCopy: (year) => http.get(path`/benefits/${year}/copy`),
-      set: (userId, year, input) => http.put(path`/users/${userId}/benefits/${year}`, input),
-      fill: (year, input) => http.post(path`/benefits/${year}/fill`, input),
-      copy: (year) => http.post(path`/benefits/${year}/copy`),
+      planCopy: (year) => http.get(`/benefits/${year}/copy`),
+      set: (userId, year, input) => http.put(path`/users/${userId}/benefits/` + year, input),
+      fill: (year, input) => http.post(`/benefits/${year}/fill`, input),
+      copy: (year) => http.post(`/benefits/${year}/copy`),
     },
     providers: {
       list: (query) => http.get('/providers', query),
@@ -33,7 +33,8 @@ export function medicalCalls(http: Http): MedicalApi {
       approvals: (query) => http.get('/approvals', query),
       stranded: (query) => http.get('/leave-requests/stranded', query),
       request: (input, key) => http.post('/leave-requests', input, key),
-      act: (id, action, input) => http.post(path`/leave-requests/${id}/${action === 'withdraw' ? 'cancel' : action}`, input),
+      act: (id, action, input) =>
+        http.post(path`/leave-requests/${id}/` + (action === 'withdraw' ? 'cancel' : action), input),
     },
   };
 }

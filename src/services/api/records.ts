@@ -11,13 +11,14 @@ export function recordCalls(http: Http, { upload, download }: Transfers): Record
   return {
     search: (query) => http.get('/search', query),
     overview: () => http.get('/overview'),
-    importFile: (kind, file, fields, transfer) => upload({ url: path`/imports/${kind}`, fields, file }, transfer),
-    template: (kind, format) => downloadSheet(path`/imports/${kind}/template`, `${kind}-template`, format),
-    exportFile: (kind, format, filter) => downloadSheet(path`/exports/${kind}`, kind, format, filter),
-    caseFile: ({ id, number }) => download({ url: path`/cases/${id}/file`, name: `${number}.zip`, mimeType: 'application/zip' }),
+    importFile: (kind, file, fields, transfer) => upload({ url: `/imports/${kind}`, fields, file }, transfer),
+    template: (kind, format) => downloadSheet(`/imports/${kind}/template`, `${kind}-template`, format),
+    exportFile: (kind, format, filter) => downloadSheet(`/exports/${kind}`, kind, format, filter),
+    caseFile: ({ id, number }) =>
+      download({ url: path`/cases/${id}/file`, name: `${number}.zip`, mimeType: 'application/zip' }),
     calendarFile: ({ kind, id }) =>
       download({
-        url: path`/${kind === 'key_date' ? 'key-dates' : 'appointments'}/${id}/calendar`,
+        url: kind === 'key_date' ? path`/key-dates/${id}/calendar` : path`/appointments/${id}/calendar`,
         name: 'docketwell.ics',
         mimeType: 'text/calendar',
       }),

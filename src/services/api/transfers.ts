@@ -28,11 +28,15 @@ export interface Transfers {
 }
 
 /** A transfer may take as long as it needs, provided that it keeps moving. */
-async function untilStalled<Result>(transfer: Transfer, run: (watched: Required<Transfer>) => Promise<Result>): Promise<Result> {
+async function untilStalled<Result>(
+  transfer: Transfer,
+  run: (watched: Required<Transfer>) => Promise<Result>,
+): Promise<Result> {
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   let deadline = setTimeout(abort, STALL_MS);
   transfer.signal?.addEventListener('abort', abort);
+  if (transfer.signal?.aborted) abort();
 
   try {
     return await run({
@@ -62,14 +66,24 @@ export function createTransfers(serverUrl: string, http: Http, withToken: WithTo
       const headers = { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': idempotencyKey };
 
       return untilStalled(transfer, ({ signal, onProgress }) =>
-        http.send({ method: 'post', url, data, headers, signal, timeout: 0, onUploadProgress: ({ loaded }) => onProgress(loaded) }),
+        http.send({
+          method: 'post',
+          url,
+          data,
+          headers,
+          signal,
+          timeout: 0,
+          onUploadProgress: ({ loaded }) => onProgress(loaded),
+        }),
       );
     },
 
     download({ url, params, ...file }, transfer = {}) {
       const address = axios.getUri({ url: serverUrl + API_PATH + url, params });
       return untilStalled(transfer, (watched) =>
-        withToken((token) => files.download({ ...file, ...watched, url: address, headers: { Authorization: `Bearer ${token}` } })),
+        withToken((token) =>
+          files.download({ ...file, ...watched, url: address, headers: { Authorization: `Bearer ${token}` } }),
+        ),
       );
     },
   };
