@@ -1,4 +1,13 @@
-import type { AgendaItem, AppointmentStatus, CaseStatus, LeaveStatus, ProcedureKind, ProviderType, Role } from '@docketwell/domain';
+import {
+  PDF,
+  type AgendaItem,
+  type AppointmentStatus,
+  type CaseStatus,
+  type LeaveStatus,
+  type ProcedureKind,
+  type ProviderType,
+  type Role,
+} from '@docketwell/domain';
 import type { Look, Tint } from '../types/ui';
 
 export const STATUS_TINTS: Record<CaseStatus | AppointmentStatus | LeaveStatus, Tint> = {
@@ -45,3 +54,14 @@ export const AGENDA_TINTS: Record<AgendaItem['kind'], Tint> = {
   leave: 'amber',
   away: 'amber',
 };
+
+const DOCUMENT_LOOKS = {
+  pdf: { icon: 'document-text', tint: 'red', label: 'PDF' },
+  image: { icon: 'image', tint: 'green', label: 'Image' },
+  word: { icon: 'document', tint: 'blue', label: 'Word' },
+} as const;
+
+export function documentLook(mimeType: string): Look & { label: string } {
+  if (mimeType.startsWith('image/')) return DOCUMENT_LOOKS.image;
+  return mimeType === PDF ? DOCUMENT_LOOKS.pdf : DOCUMENT_LOOKS.word;
+}

@@ -17,6 +17,8 @@ interface FormOptions<Values, Input, Result, Edited> {
   initial: NoInfer<Required<Values>>;
   /** The record being edited, as the server last gave it. */
   edited?: Edited;
+  /** Asked once the input is valid. Nothing is saved unless it agrees. */
+  confirm?(input: Input): Promise<boolean> | boolean;
   /** `base` is the edited record as this form's user saw it, whatever has arrived since. */
   save(input: Input, attempt: { idempotencyKey: string; base?: Edited }): Promise<Result>;
   onSaved?(result: Result): void;
@@ -42,6 +44,7 @@ export interface FormStatus {
 export interface AppForm<Values> extends FormStatus {
   values: Required<Values>;
   field(name: keyof Values & string): FieldBinding;
+  clear(): void;
   set<Name extends keyof Values & string>(name: Name, value: Values[Name]): void;
 }
 
@@ -66,6 +69,8 @@ export function useAppForm<Values extends FieldValues, Input extends FieldValues
   async function save(input: Input): Promise<void> {
     if (phase.current !== 'editing') return;
     phase.current = 'saving';
+    if (options.confirm && !(await options.confirm(input))) return void (phase.current = 'editing');
+
     // The same input keeps its key, so saving again after a lost reply creates nothing new.
     const attempt = lastTry && sameValue(lastTry.input, input) ? lastTry : { input, idempotencyKey: randomUUID() };
     setLastTry(attempt);
@@ -97,6 +102,7 @@ export function useAppForm<Values extends FieldValues, Input extends FieldValues
     isSaved: () => phase.current === 'saved',
     field: (field) => ({ control, name: field, onSubmit: () => void submit() }),
     set: (field: string, value: unknown) => setValue(field, value, { shouldValidate: formState.isSubmitted }),
+    clear: () => reset(initial),
     rebase() {
       setStart({ initial, edited });
       setFailure(null);

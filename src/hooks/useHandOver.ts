@@ -1,5 +1,7 @@
 import { useApp } from '../stores/context';
+import type { RecordsApi } from '../types/api';
 import type { DeviceFile } from '../types/device';
+import type { Action } from '../types/ui';
 
 /** Waits for a file from the server, then shares it on a phone or saves it in a browser. */
 export function useHandOver(): (download: Promise<DeviceFile>) => Promise<void> {
@@ -9,4 +11,10 @@ export function useHandOver(): (download: Promise<DeviceFile>) => Promise<void> 
     const file = await download.finally(() => toasts.setState({ toast: null }));
     await file.handOver();
   };
+}
+
+export function useAddToCalendar(item: Parameters<RecordsApi['calendarFile']>[0]): Action {
+  const { records } = useApp();
+  const handOver = useHandOver();
+  return { label: 'Add to calendar', icon: 'calendar-outline', onPress: () => handOver(records.calendarFile(item)) };
 }

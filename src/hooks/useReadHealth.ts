@@ -16,8 +16,12 @@ interface ReadHealth {
 export function useReadHealth(): ReadHealth {
   const { client } = useWorkspace().cache;
   const online = useOnline();
-  const subscribe = useCallback((notify: () => void) => client.getQueryCache().subscribe(notifyManager.batchCalls(notify)), [client]);
-  const shown = (): Query[] => client.getQueryCache().findAll({ type: 'active', predicate: ({ state }) => state.data !== undefined });
+  const subscribe = useCallback(
+    (notify: () => void) => client.getQueryCache().subscribe(notifyManager.batchCalls(notify)),
+    [client],
+  );
+  const shown = (): Query[] =>
+    client.getQueryCache().findAll({ type: 'active', predicate: ({ state }) => state.data !== undefined });
 
   function oldestRead(): number | null {
     const times = online ? [] : shown().flatMap(({ meta, state }) => (meta?.unseen ? [] : [state.dataUpdatedAt]));

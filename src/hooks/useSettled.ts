@@ -26,7 +26,7 @@ export interface Search {
   q: string | undefined;
 }
 
-export function useSearch(): Search {
-  const [typed, setTyped] = useState('');
+export function useSearch(initial = ''): Search {
+  const [typed, setTyped] = useState(initial);
   return { typed, setTyped, q: useSettled(typed.trim(), TYPING_PAUSE_MS) || undefined };
 }

@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '../stores/context';
 import type { ShowSheet } from '../stores/sheets';
@@ -15,6 +15,12 @@ export const SheetContext = createContext<SheetControls | null>(null);
 
 export function useShowSheet(): ShowSheet {
   return useApp().sheets.getState().show;
+}
+
+/** For a sheet that holds a form and does its own saving. */
+export function useShowForm(): (render: (close: () => void) => ReactNode) => void {
+  const show = useShowSheet();
+  return (render) => void show(render, true);
 }
 
 export function useUnderSheet(): boolean {

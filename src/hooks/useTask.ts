@@ -11,16 +11,17 @@ export function useTask(task: () => unknown): [run: () => void, busy: boolean] {
 
   async function run(): Promise<void> {
     if (running.current) return;
-    const result = task();
-    if (!(result instanceof Promise)) return;
-
-    setBusy((running.current = true));
-    await result.catch((error: unknown) => {
+    try {
+      const result = task();
+      if (!(result instanceof Promise)) return;
+      setBusy((running.current = true));
+      await result;
+    } catch (error) {
       const problem = problemOf(error);
       const action = isPassing(problem) ? { label: 'Retry', onPress: task } : undefined;
       reportFault(device, 'unexpected', error);
       toasts.setState({ toast: { kind: 'error', message: problem.message, action } });
-    });
+    }
     setBusy((running.current = false));
   }
 

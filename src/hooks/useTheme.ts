@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { PALETTES, type Palette, type Scheme } from '../constants/theme';
+import { PALETTES, type Palette } from '../constants/theme';
 
 export const PaletteContext = createContext(PALETTES.light);
 export const DeskContext = createContext(false);
@@ -14,10 +14,16 @@ export function useAtDesk(): boolean {
   return use(DeskContext);
 }
 
-/** Makes a file's `useStyles` hook. Each scheme's sheet is built once. */
-export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (palette: Palette) => Styles): () => Styles {
-  const sheets: Partial<Record<Scheme, Styles>> = {};
-  const sheetFor = (palette: Palette): Styles => (sheets[palette.scheme] ??= StyleSheet.create(build(palette)));
+/** Makes a file's `useStyles` hook. Each palette's sheet is built once. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (palette: Palette) => Styles,
+): () => Styles {
+  const sheets = new Map<Palette, Styles>();
+  function sheetFor(palette: Palette): Styles {
+    const sheet = sheets.get(palette) ?? StyleSheet.create(build(palette));
+    sheets.set(palette, sheet);
+    return sheet;
+  }
   return function useStyles() {
     return sheetFor(usePalette());
   };

@@ -1,15 +1,10 @@
-import type { DocumentPlace, Problem } from '@docketwell/domain';
+import type { Problem } from '@docketwell/domain';
 import { randomUUID } from 'expo-crypto';
-import type { Device, DeviceFile, FileFacts } from '../types/device';
+import type { Device, FileFacts } from '../types/device';
+import type { Attachment, Destination } from '../types/ui';
 import { shelfOf } from './textStores';
 
-export interface NewUpload {
-  file: DeviceFile;
-  title: string;
-  place: DocumentPlace;
-  /** The place in words, for the list of everything that is waiting. */
-  placeName: string;
-}
+export type NewUpload = Attachment & Destination;
 
 /** Stored as JSON on devices, so a later release must still read this shape. */
 export interface SavedUpload extends Omit<NewUpload, 'file'> {
@@ -42,7 +37,8 @@ export function openSavedUploads(userId: string, { vault, files }: Device): Save
   return {
     remove,
 
-    all: async () => (await shelf.entries()).map(([, text]) => JSON.parse(text) as SavedUpload).sort((a, b) => a.addedAt - b.addedAt),
+    all: async () =>
+      (await shelf.entries()).map(([, text]) => JSON.parse(text) as SavedUpload).sort((a, b) => a.addedAt - b.addedAt),
 
     async add(uploads) {
       const added = uploads.map((upload, index) => ({ ...upload, id: randomUUID(), addedAt: Date.now() + index }));

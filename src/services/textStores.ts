@@ -7,7 +7,9 @@ export function shelfOf(store: TextStore, prefix: string): TextStore {
     setItem: (key, value) => store.setItem(prefix + key, value),
     removeItem: (key) => store.removeItem(prefix + key),
     entries: async () =>
-      (await store.entries()).filter(([key]) => key.startsWith(prefix)).map(([key, value]) => [key.slice(prefix.length), value]),
+      (await store.entries())
+        .filter(([key]) => key.startsWith(prefix))
+        .map(([key, value]) => [key.slice(prefix.length), value]),
   };
 }
 

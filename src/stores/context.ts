@@ -23,7 +23,15 @@ export interface AppScope extends AppServices {
 }
 
 export function createAppScope({ api, records, device }: AppServices): AppScope {
-  return { api, records, device, session: createSession(api, device), preferences: createPreferences(device.vault), toasts: createToasts(), sheets: createSheets() };
+  return {
+    api,
+    records,
+    device,
+    session: createSession(api, device),
+    preferences: createPreferences(device.vault),
+    toasts: createToasts(),
+    sheets: createSheets(),
+  };
 }
 
 export const AppContext = createContext<AppScope | null>(null);

@@ -15,5 +15,7 @@ export interface Drafts {
 }
 
 export function createDrafts(userId: string, vault: TextStore): StoreApi<Drafts> {
-  return createStore<Drafts>()(persist(() => ({ byCase: {} }), { name: `drafts:${userId}`, storage: createJSONStorage(() => vault) }));
+  return createStore<Drafts>()(
+    persist(() => ({ byCase: {} }), { name: `drafts:${userId}`, storage: createJSONStorage(() => vault) }),
+  );
 }

@@ -33,7 +33,11 @@ export function createSession(api: Api, device: Device): StoreApi<Session> {
     workspace?.uploads.getState().close();
     workspace?.cache.close();
     device.crashes?.setUser(null);
-    return Promise.all([emptyStore(device.cache), device.files.clearDownloads?.(), device.reminders?.reconcile([])]);
+    return Promise.all([
+      emptyStore(device.cache),
+      device.files.clearTemporary?.('downloaded'),
+      device.reminders?.reconcile([]),
+    ]);
   }
 
   return createStore<Session>((set, get) => ({
@@ -64,7 +68,10 @@ export function createSession(api: Api, device: Device): StoreApi<Session> {
 
       const { interrupted } = get();
       device.crashes?.setUser(user.id);
-      set({ workspace: openWorkspace(user, api, device), interrupted: interrupted?.user.id === user.id ? interrupted : null });
+      set({
+        workspace: openWorkspace(user, api, device),
+        interrupted: interrupted?.user.id === user.id ? interrupted : null,
+      });
     },
 
     async signOut() {
@@ -75,7 +82,7 @@ export function createSession(api: Api, device: Device): StoreApi<Session> {
         api.auth.signOut(),
         clearDevice(workspace),
         workspace?.uploads.getState().discardAll(),
-        device.files.clearPicked?.(),
+        device.files.clearTemporary?.('picked'),
       ]);
     },
   }));

@@ -4,6 +4,8 @@ import { createStore, type StoreApi } from 'zustand';
 export interface OpenSheet {
   id: number;
   content: ReactNode;
+  /** A form comes back, with its input, after a sign-in that the server has ended. */
+  isForm: boolean;
   closing: boolean;
   close(): void;
   /** Call it once the sheet has left the screen. */
@@ -11,7 +13,10 @@ export interface OpenSheet {
 }
 
 /** Resolves with what the content passed to `close`, or with undefined when the user dismisses the sheet. */
-export type ShowSheet = <Result = void>(render: (close: (result: Result) => void) => ReactNode) => Promise<Result | undefined>;
+export type ShowSheet = <Result = void>(
+  render: (close: (result: Result) => void) => ReactNode,
+  isForm?: boolean,
+) => Promise<Result | undefined>;
 
 export interface Sheets {
   /** Lowest first. */
@@ -24,7 +29,7 @@ export function createSheets(): StoreApi<Sheets> {
 
   return createStore<Sheets>((set, get) => ({
     stack: [],
-    show: <Result>(render: (close: (result: Result) => void) => ReactNode) =>
+    show: <Result>(render: (close: (result: Result) => void) => ReactNode, isForm = false) =>
       new Promise<Result | undefined>((resolve) => {
         const id = ++lastId;
         let outcome: Result | undefined;
@@ -37,7 +42,9 @@ export function createSheets(): StoreApi<Sheets> {
           set({ stack: get().stack.filter((sheet) => sheet.id !== id) });
           resolve(outcome);
         }
-        set({ stack: [...get().stack, { id, content: render(close), closing: false, close: () => close(), finish }] });
+        set({
+          stack: [...get().stack, { id, content: render(close), isForm, closing: false, close: () => close(), finish }],
+        });
       }),
   }));
 }

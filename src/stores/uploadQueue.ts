@@ -5,13 +5,14 @@ import type { ReadCache } from '../services/cache/readCache';
 import { inBackground, reportFault } from '../services/faults';
 import { openSavedUploads, type NewUpload, type SavedUpload } from '../services/savedUploads';
 import type { Api } from '../types/api';
-import type { Device } from '../types/device';
+import type { Device, DeviceFile } from '../types/device';
 import { isPassing, problemOf } from '../utils/problems';
 
 export interface UploadQueue {
   items: SavedUpload[];
   sending: { id: string; bytes: number } | null;
   add(uploads: readonly NewUpload[]): Promise<void>;
+  open(upload: SavedUpload): Promise<DeviceFile>;
   retry(id: string): Promise<void>;
   discard(id: string): Promise<void>;
   discardAll(): Promise<void>;
@@ -23,7 +24,11 @@ export interface UploadQueue {
   close(): void;
 }
 
-const FILE_GONE: Problem = { status: 410, code: 'file_gone', message: 'The file is no longer on this device. Attach it again.' };
+const FILE_GONE: Problem = {
+  status: 410,
+  code: 'file_gone',
+  message: 'The file is no longer on this device. Attach it again.',
+};
 
 /** Any other failure is the server's answer, and waits for the user. */
 export function triesAgainByItself(problem: Problem): boolean {
@@ -40,14 +45,18 @@ export function createUploadQueue(userId: string, api: Api, device: Device, cach
   return createStore<UploadQueue>((set, get) => {
     const reload = async (): Promise<void> => set({ items: await saved.all() });
 
-    async function send({ id, file: facts, title, place }: SavedUpload): Promise<void> {
+    const open = async ({ id, file }: SavedUpload): Promise<DeviceFile> =>
+      (await device.files.openKept(id, file)) ?? refuse(FILE_GONE);
+
+    async function send(upload: SavedUpload): Promise<void> {
+      const { id, title, place } = upload;
       const { signal } = (transfer = new AbortController());
       const onProgress = (bytes: number): void => set({ sending: { id, bytes } });
       onProgress(0);
       try {
-        const file = (await device.files.openKept(id, facts)) ?? refuse(FILE_GONE);
+        const file = await open(upload);
         if (signal.aborted) return;
-        await api.documents.upload({ ...place, title, fileName: facts.name }, file, id, { signal, onProgress });
+        await api.documents.upload({ ...place, title, fileName: file.name }, file, id, { signal, onProgress });
         await saved.remove(id);
         await cache.outdate(place.ownerUserId ? { topic: 'medical' } : { topic: 'legal', caseId: place.caseId });
       } catch (error) {
@@ -79,6 +88,7 @@ export function createUploadQueue(userId: string, api: Api, device: Device, cach
     return {
       items: [],
       sending: null,
+      open,
       reload,
       drain,
       add: (uploads) => saved.add(uploads).then(reload).then(drain),

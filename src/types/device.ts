@@ -59,6 +59,8 @@ export interface DeviceFile extends FileFacts {
 
 export type FileSource = 'files' | 'photos' | 'camera';
 
+export type TemporaryKind = 'picked' | 'downloaded';
+
 export interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
@@ -81,8 +83,8 @@ export interface Files {
   discardKept(id: string): Promise<void>;
   /** Rejects with a ProblemError that holds the status when the server refuses, and with any other error when no answer comes. */
   download(request: DownloadRequest): Promise<DeviceFile>;
-  /** Deletes every picked and downloaded copy, but no kept one. */
-  clearTemporary?(): Promise<void>;
+  /** Deletes every copy of that kind, but no kept one. */
+  clearTemporary?(kind: TemporaryKind): Promise<void>;
 }
 
 export interface PdfViewProps {
@@ -108,7 +110,7 @@ export interface DateInputProps {
   disabled?: boolean;
   invalid?: boolean;
   color: string;
-  scheme: 'light' | 'dark';
+  palette: { scheme: 'light' | 'dark'; card: string; text: string; primary: string };
   /** A date, '' for blank, or 'invalid' for a half-typed or impossible one, which must never pass as blank. */
   onChange(value: string): void;
   onSubmit?(): void;

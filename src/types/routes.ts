@@ -15,6 +15,8 @@ export type OpenCaseParams = { open?: string; section?: CaseSection };
 /** Search words stay out of links, since a browser's history outlives the sign-in. */
 export type CaseListParams = Omit<CaseFilter, 'q' | 'mine'>;
 
+export type UserView = 'active' | 'deactivated' | 'without-manager';
+
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Uploads: undefined;
@@ -25,7 +27,7 @@ export type Routes = {
   Case: { id: string; section?: CaseSection; focus?: string };
   CaseHistory: { id: string };
   ProcedureForm: { caseId: string; id?: string; outcomeOf?: string };
-  Search: undefined;
+  Search: { q?: string } | undefined;
   MyCases: OpenCaseParams | undefined;
   Cases: (CaseListParams & OpenCaseParams) | undefined;
   CaseForm: { id?: string } | undefined;
@@ -45,7 +47,7 @@ export type Routes = {
   Approvals: undefined;
 
   Admin: undefined;
-  Users: { show?: 'without-manager' } | undefined;
+  Users: { show?: UserView } | undefined;
   UserForm: { id?: string } | undefined;
   Benefits: { show?: 'missing' } | undefined;
   Providers: undefined;

@@ -1,4 +1,6 @@
+import type { DocumentPlace } from '@docketwell/domain';
 import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { DeviceFile } from './device';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -25,4 +27,16 @@ export interface Option<Value> {
   value: Value;
   label: string;
   detail?: string;
+}
+
+/** A picked file with the title that it will be filed under. */
+export interface Attachment {
+  file: DeviceFile;
+  title: string;
+}
+
+export interface Destination {
+  place: DocumentPlace;
+  /** The place in words, for the list of everything that is waiting. */
+  placeName: string;
 }

@@ -1,5 +1,16 @@
-import { countOf, daysBetween, formatDate, HOUR_MS, MINUTE_MS, yearOf, type CalendarDate, type Instant } from '@docketwell/domain';
+import {
+  countOf,
+  daysBetween,
+  formatDate,
+  HOUR_MS,
+  MINUTE_MS,
+  yearOf,
+  type CalendarDate,
+  type ClockTime,
+  type Instant,
+} from '@docketwell/domain';
 import { format } from 'date-fns/format';
+import { isolated } from './text';
 
 /** "4 Jan", with the year when it is not this one. */
 export function shortDate(date: CalendarDate, today: CalendarDate): string {
@@ -13,6 +24,14 @@ export function weekdayDate(date: CalendarDate, today: CalendarDate): string {
 
 export function longDate(date: CalendarDate): string {
   return formatDate(date, 'EEEE d MMMM yyyy');
+}
+
+export function withTime(words: string, time: ClockTime | null): string {
+  return time ? `${isolated(words)}, ${time}` : words;
+}
+
+export function monthName(month: string): string {
+  return formatDate(`${month}-01`, 'MMMM yyyy');
 }
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };

@@ -1,11 +1,14 @@
+import { EVERY_WEEKDAY, WEEKDAY_LABELS, type Provider } from '@docketwell/domain';
 import type { Option } from '../types/ui';
 
-/** Joins the parts that are there with a middle dot. Each is isolated, so an Arabic name cannot reorder its neighbours. */
+/** Keeps an Arabic or Hebrew name from reordering the words around it. */
+export function isolated(text: string): string {
+  return /[\u0590-\u08ff]/.test(text) ? `\u2068${text}\u2069` : text;
+}
+
+/** Joins the parts that are there with a middle dot. */
 export function dotted(...parts: (string | false | null | undefined | 0)[]): string {
-  return parts
-    .filter((part) => !!part)
-    .map((part) => (/[\u0590-\u08ff]/.test(String(part)) ? `\u2068${part}\u2069` : part))
-    .join(' · ');
+  return parts.flatMap((part) => (part ? [isolated(part)] : [])).join(' · ');
 }
 
 export function sizeText(bytes: number): string {
@@ -26,4 +29,20 @@ export function initials(fullName: string): string {
 
 export function optionsFrom<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}
+
+/** Puts first the option that filters nothing. */
+export function orAll<Value>(label: string, options: readonly Option<Value>[]): Option<Value | undefined>[] {
+  return [{ value: undefined, label }, ...options];
+}
+
+/** "Northgate · Mon–Fri · 08:00–16:00". */
+export function providerText({
+  city,
+  openWeekdays,
+  openHours,
+}: Pick<Provider, 'city' | 'openWeekdays' | 'openHours'>): string {
+  const names = openWeekdays.map((day) => WEEKDAY_LABELS[day]);
+  const inOneRun = names.length > 2 && EVERY_WEEKDAY.join().includes(openWeekdays.join());
+  return dotted(city, inOneRun ? `${names[0]}–${names.at(-1)}` : names.join(', '), openHours.replace('-', '–'));
 }

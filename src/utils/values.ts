@@ -3,7 +3,10 @@ export function sameValue(a: unknown, b: unknown): boolean {
 }
 
 /** An edit sends only what its user changed, so it cannot undo somebody else's change to another field. */
-export function changedFields<Input extends object>(before: NoInfer<Record<keyof Input, unknown>>, input: Input): Partial<Input> {
+export function changedFields<Input extends object>(
+  before: NoInfer<Record<keyof Input, unknown>>,
+  input: Input,
+): Partial<Input> {
   const changed = Object.entries(input).filter(([field, value]) => !sameValue(value, before[field as keyof Input]));
   return Object.fromEntries(changed) as Partial<Input>;
 }

@@ -132,7 +132,7 @@ export const handoverInput = z
       .array(idField())
       .min(1, 'Choose at least one case.')
       .max(MAX_CHOSEN_FOR_HANDOVER, 'Choose at most 1,000 cases, or hand over all of them.')
-      .optional(),
+      .nullish(),
   })
   .refine((input) => input.fromLawyerId !== input.toLawyerId, {
     path: ['toLawyerId'],

@@ -32,6 +32,12 @@ export interface LeaveStanding {
 
 export const NO_APPROVER: Problem = conflict('no_approver', 'No approver assigned');
 
+/** What stops any request, whatever its dates. */
+export function standingProblem({ hasApprover, balance }: LeaveStanding): Problem | null {
+  if (!hasApprover) return NO_APPROVER;
+  return balance ? null : conflict('no_benefit', BENEFITS_NOT_SET);
+}
+
 function balanceProblem(workingDays: number, { remaining }: SickDayBalance): Problem | null {
   const asked = countOf(workingDays, 'working day');
   return workingDays > remaining
@@ -47,8 +53,7 @@ export function leaveProblem({ startDate, endDate }: Period, standing: LeaveStan
   if (yearOf(startDate) !== yearOf(endDate)) {
     return invalid('endDate', 'A request cannot span two calendar years. Send one for each year.');
   }
-  if (!standing.hasApprover) return NO_APPROVER;
-  if (!standing.balance) return conflict('no_benefit', BENEFITS_NOT_SET);
+  if (!standing.hasApprover || !standing.balance) return standingProblem(standing);
 
   const overlapping = standing.requests.some(
     (other) =>

@@ -13,7 +13,13 @@ interface Props extends TextProps {
 
 export function AppText({ type = 'body', tone = 'text', color, paragraph, style, ...rest }: Props): ReactElement {
   const palette = usePalette();
-  return <Text selectable={paragraph} {...rest} style={[styles[type], !paragraph && styles.aligned, { color: color ?? palette[tone] }, style]} />;
+  return (
+    <Text
+      selectable={paragraph}
+      {...rest}
+      style={[styles[type], !paragraph && styles.aligned, { color: color ?? palette[tone] }, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ ...TYPE, aligned: { textAlign: 'left' } });

@@ -28,14 +28,25 @@ interface Props extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, icon, destructive, kind = destructive ? 'danger' : 'primary', compact, busy, style, ...rest }: Props): ReactElement {
+export function Button({
+  label,
+  icon,
+  destructive,
+  kind = destructive ? 'danger' : 'primary',
+  compact,
+  busy,
+  style,
+  ...rest
+}: Props): ReactElement {
   const { ink, wash } = colorsOf(usePalette())[kind];
   return (
     <Touchable {...rest} style={[styles.button, compact && styles.compact, { backgroundColor: wash }, style]}>
       {(pressBusy) => (
         <>
           <Glyph icon={icon} color={ink} busy={pressBusy || !!busy} />
-          <AppText type={compact ? 'label' : 'strong'} color={ink} style={styles.label}>{label}</AppText>
+          <AppText type={compact ? 'label' : 'strong'} color={ink} style={styles.label}>
+            {label}
+          </AppText>
         </>
       )}
     </Touchable>
@@ -55,7 +66,12 @@ export function IconButton({ label, icon, ground = 'field', onPress, disabled }:
     none: [palette.quiet, undefined],
   }[ground];
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={[styles.round, { backgroundColor: wash }]}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.round, { backgroundColor: wash }]}
+    >
       {(busy) => <Glyph icon={icon} color={ink} busy={busy} />}
     </Touchable>
   );
@@ -81,5 +97,11 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: TOUCH_SIZE, paddingHorizontal: 14 },
   label: { flexShrink: 1, textAlign: 'center' },
-  round: { width: TOUCH_SIZE, height: TOUCH_SIZE, borderRadius: CORNER.round, alignItems: 'center', justifyContent: 'center' },
+  round: {
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    borderRadius: CORNER.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -15,7 +15,13 @@ interface Props {
 export function Card({ children, onPress, selected, style }: Props): ReactElement {
   const styles = useStyles();
   const look = [styles.card, selected && styles.selected, style];
-  return onPress ? <Touchable onPress={onPress} style={look}>{children}</Touchable> : <View style={look}>{children}</View>;
+  return onPress ? (
+    <Touchable onPress={onPress} style={look}>
+      {children}
+    </Touchable>
+  ) : (
+    <View style={look}>{children}</View>
+  );
 }
 
 /** A card whose children are parted by lines. */
@@ -24,7 +30,9 @@ export function RuledCard({ children }: { children: ReactNode }): ReactElement {
   return (
     <Card style={styles.ruled}>
       {(Children.toArray(children) as ReactElement[]).map((child, index) => (
-        <View key={child.key} style={[styles.part, index > 0 && styles.rule]}>{child}</View>
+        <View key={child.key} style={[styles.part, index > 0 && styles.rule]}>
+          {child}
+        </View>
       ))}
     </Card>
   );
@@ -36,7 +44,15 @@ export function CardFooter({ children }: { children: ReactNode }): ReactElement 
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: { padding: 14, gap: 10, borderRadius: CORNER.card, borderWidth: 2, borderColor: palette.card, backgroundColor: palette.card, boxShadow: LIFT.card },
+  card: {
+    padding: 14,
+    gap: 10,
+    borderRadius: CORNER.card,
+    borderWidth: 2,
+    borderColor: palette.card,
+    backgroundColor: palette.card,
+    boxShadow: LIFT.card,
+  },
   selected: { borderColor: palette.primary },
   ruled: { paddingVertical: 2, gap: 0 },
   part: { paddingVertical: GAP.md },

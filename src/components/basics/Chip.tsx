@@ -27,7 +27,9 @@ export function Chip({ label, role = 'button', selected = false, icon, struck, s
       aria-checked={role === 'button' ? undefined : selected}
       style={[styles.chip, { backgroundColor: wash, borderColor: selected ? wash : palette.line }, style]}
     >
-      <AppText type="label" color={ink} numberOfLines={1} style={[styles.label, struck && styles.struck]}>{label}</AppText>
+      <AppText type="label" color={ink} numberOfLines={1} style={[styles.label, struck && styles.struck]}>
+        {label}
+      </AppText>
       {icon && <Icon name={icon} size={15} color={ink} />}
     </Touchable>
   );

@@ -16,7 +16,14 @@ interface Props<Value> {
 }
 
 /** One choice among a few, as chips. */
-export function Choices<Value>({ label, options, value, onChange, layout = 'wrap', disabled }: Props<Value>): ReactElement {
+export function Choices<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  layout = 'wrap',
+  disabled,
+}: Props<Value>): ReactElement {
   const { device } = useApp();
   return (
     <Inline role="radiogroup" aria-label={label} wrap={layout !== 'line'}>

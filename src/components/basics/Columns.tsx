@@ -3,11 +3,19 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GAP } from '../../constants/theme';
 
 /** Lays its children out in equal columns. Fewer fit when a column would be narrower than `minWidth`. */
-export function Columns({ count, minWidth, children, ...rest }: ViewProps & { count: number; minWidth?: number }): ReactElement {
+export function Columns({
+  count,
+  minWidth,
+  children,
+  ...rest
+}: ViewProps & { count: number; minWidth?: number }): ReactElement {
   return (
     <View {...rest} style={styles.grid}>
       {(Children.toArray(children) as ReactElement[]).map((child) => (
-        <View key={child.key} style={[styles.cell, { width: `${Math.floor(10_000 / count) / 100}%`, minWidth, flexGrow: minWidth }]}>
+        <View
+          key={child.key}
+          style={[styles.cell, { width: `${Math.floor(10_000 / count) / 100}%`, minWidth, flexGrow: minWidth }]}
+        >
           {child}
         </View>
       ))}

@@ -11,8 +11,12 @@ export function Facts({ facts }: { facts: Record<string, string | null | undefin
       {Object.entries(facts).map(([label, value]) =>
         value ? (
           <Inline key={label} gap="lg" style={styles.fact}>
-            <AppText type="small" tone="quiet" style={styles.label}>{label}</AppText>
-            <AppText type="label" selectable style={styles.value}>{value}</AppText>
+            <AppText type="small" tone="quiet" style={styles.label}>
+              {label}
+            </AppText>
+            <AppText type="label" selectable style={styles.value}>
+              {value}
+            </AppText>
           </Inline>
         ) : null,
       )}

@@ -10,7 +10,9 @@ import { Inline } from './Stack';
 export function Heading({ title, action }: { title: string; action?: Action | false | null }): ReactElement {
   return (
     <Inline style={styles.heading}>
-      <AppText role="heading" aria-level={2} type="heading" style={FILL}>{title}</AppText>
+      <AppText role="heading" aria-level={2} type="heading" style={FILL}>
+        {title}
+      </AppText>
       {action && <Button {...action} kind="plain" compact style={styles.action} />}
     </Inline>
   );

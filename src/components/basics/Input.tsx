@@ -29,7 +29,15 @@ export function InputFrame({ children, invalid, endsInButton }: FrameProps): Rea
 export function BareInput({ style, ...rest }: ComponentPropsWithRef<typeof TextInput>): ReactElement {
   const { quiet, scheme } = usePalette();
   // A browser must not offer one person's entries to the next.
-  return <TextInput autoComplete="off" placeholderTextColor={quiet} keyboardAppearance={scheme} {...rest} style={[useStyles().input, style]} />;
+  return (
+    <TextInput
+      autoComplete="off"
+      placeholderTextColor={quiet}
+      keyboardAppearance={scheme}
+      {...rest}
+      style={[useStyles().input, style]}
+    />
+  );
 }
 
 const useStyles = themedStyles((palette) => ({

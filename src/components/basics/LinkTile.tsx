@@ -20,7 +20,11 @@ export function LinkTile({ icon, tint, label, detail, count, onPress }: Props): 
       <IconTile icon={icon} tint={tint} />
       <View style={styles.words}>
         <AppText type="strong">{label}</AppText>
-        {detail !== undefined && <AppText type="caption" tone="quiet">{detail || ' '}</AppText>}
+        {detail !== undefined && (
+          <AppText type="caption" tone="quiet">
+            {detail || ' '}
+          </AppText>
+        )}
       </View>
       <View aria-hidden style={styles.badge}>
         <CountBadge count={count} />

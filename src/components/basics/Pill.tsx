@@ -13,7 +13,9 @@ export function Pill({ label, tint, icon }: { label: string; tint: Tint; icon?: 
   return (
     <View style={[styles.pill, { backgroundColor: wash }]}>
       {icon && <Icon name={icon} size={13} color={ink} />}
-      <AppText type="tag" color={ink} style={styles.label}>{label}</AppText>
+      <AppText type="tag" color={ink} style={styles.label}>
+        {label}
+      </AppText>
     </View>
   );
 }
@@ -30,13 +32,31 @@ export function CountBadge({ count }: { count?: number }): ReactElement | null {
   if (!count) return null;
   return (
     <View style={styles.badge}>
-      <AppText type="tag" color={BRAND.white} maxFontSizeMultiplier={1.3}>{count > 99 ? '99+' : count}</AppText>
+      <AppText type="tag" color={BRAND.white} maxFontSizeMultiplier={1.3}>
+        {count > 99 ? '99+' : count}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: GAP.xs, paddingHorizontal: 10, paddingVertical: GAP.xs, borderRadius: GAP.md },
+  pill: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.xs,
+    paddingHorizontal: 10,
+    paddingVertical: GAP.xs,
+    borderRadius: GAP.md,
+  },
   label: { flexShrink: 1 },
-  badge: { minWidth: 20, minHeight: 20, paddingHorizontal: 5, borderRadius: CORNER.round, backgroundColor: BRAND.badge, alignItems: 'center', justifyContent: 'center' },
+  badge: {
+    minWidth: 20,
+    minHeight: 20,
+    paddingHorizontal: 5,
+    borderRadius: CORNER.round,
+    backgroundColor: BRAND.badge,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -7,7 +7,14 @@ export function ProgressBar({ label, done, total }: { label: string; done: numbe
   const styles = useStyles();
   const percent = Math.min(100, Math.round((done / total) * 100));
   return (
-    <View role="progressbar" aria-label={label} aria-valuenow={percent} aria-valuemin={0} aria-valuemax={100} style={styles.track}>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuenow={percent}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      style={styles.track}
+    >
       <View style={[styles.done, { width: `${percent}%` }]} />
     </View>
   );

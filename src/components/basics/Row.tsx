@@ -27,8 +27,14 @@ export function Row({ leading, title, detail, children, trailing, control, onPre
     <>
       {leading}
       <View style={FILL}>
-        <AppText type="strong" numberOfLines={3}>{title}</AppText>
-        {!!detail && <AppText type="small" tone="quiet">{detail}</AppText>}
+        <AppText type="strong" numberOfLines={3}>
+          {title}
+        </AppText>
+        {!!detail && (
+          <AppText type="small" tone="quiet">
+            {detail}
+          </AppText>
+        )}
         {children}
       </View>
       {trailing ?? (onPress && !control && <Icon name="chevron-forward" size={18} />)}
@@ -37,7 +43,9 @@ export function Row({ leading, title, detail, children, trailing, control, onPre
   return (
     <Inline gap="xs">
       {onPress ? (
-        <Touchable onPress={onPress} style={[styles.main, styles.reach]}>{content}</Touchable>
+        <Touchable onPress={onPress} style={[styles.main, styles.reach]}>
+          {content}
+        </Touchable>
       ) : (
         <View style={styles.main}>{content}</View>
       )}
@@ -59,7 +67,9 @@ export function Meta({ icon, text, shrinks }: { icon: IconName; text: string; sh
   return (
     <Inline gap="xs" style={shrinks && styles.shrinks}>
       <Icon name={icon} size={14} />
-      <AppText type="caption" tone="quiet" numberOfLines={1} style={styles.shrinks}>{text}</AppText>
+      <AppText type="caption" tone="quiet" numberOfLines={1} style={styles.shrinks}>
+        {text}
+      </AppText>
     </Inline>
   );
 }

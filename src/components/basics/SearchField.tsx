@@ -4,7 +4,15 @@ import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { BareInput, InputFrame } from './Input';
 
-export function SearchField({ search, label, autoFocus }: { search: Search; label: string; autoFocus?: boolean }): ReactElement {
+export function SearchField({
+  search,
+  label,
+  autoFocus,
+}: {
+  search: Search;
+  label: string;
+  autoFocus?: boolean;
+}): ReactElement {
   const { typed, setTyped } = search;
   return (
     <InputFrame endsInButton={!!typed}>

@@ -24,8 +24,12 @@ export function DateTile({ date, tint }: { date: CalendarDate; tint: Tint }): Re
     <Tile tint={tint}>
       {(ink) => (
         <>
-          <AppText type="strong" color={ink}>{formatDate(date, 'd')}</AppText>
-          <AppText type="tag" color={ink} style={styles.month}>{formatDate(date, 'MMM')}</AppText>
+          <AppText type="strong" color={ink}>
+            {formatDate(date, 'd')}
+          </AppText>
+          <AppText type="tag" color={ink} style={styles.month}>
+            {formatDate(date, 'MMM')}
+          </AppText>
         </>
       )}
     </Tile>
@@ -33,10 +37,25 @@ export function DateTile({ date, tint }: { date: CalendarDate; tint: Tint }): Re
 }
 
 export function InitialsTile({ name, tint = 'teal' }: { name: string; tint?: Tint }): ReactElement {
-  return <Tile tint={tint}>{(ink) => <AppText aria-hidden type="strong" color={ink}>{initials(name)}</AppText>}</Tile>;
+  return (
+    <Tile tint={tint}>
+      {(ink) => (
+        <AppText aria-hidden type="strong" color={ink}>
+          {initials(name)}
+        </AppText>
+      )}
+    </Tile>
+  );
 }
 
 const styles = StyleSheet.create({
-  tile: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, padding: GAP.xs, borderRadius: CORNER.field, alignItems: 'center', justifyContent: 'center' },
+  tile: {
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    padding: GAP.xs,
+    borderRadius: CORNER.field,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   month: { marginTop: -3 },
 });

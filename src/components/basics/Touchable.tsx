@@ -18,7 +18,12 @@ export function Touchable({ onPress, style, children, disabled, ...rest }: Touch
       {...rest}
       disabled={disabled}
       onPress={run}
-      style={({ pressed, hovered }) => [style, hovered && styles.hovered, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed, hovered }) => [
+        style,
+        hovered && styles.hovered,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
     >
       {typeof children === 'function' ? children(busy) : children}
     </Pressable>

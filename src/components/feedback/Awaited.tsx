@@ -9,7 +9,9 @@ import { Blank } from './Blank';
 
 export function Spinner(): ReactElement {
   const { primary } = usePalette();
-  return <View style={styles.spinner}>{useSlow(true) && <ActivityIndicator aria-label="Loading" color={primary} />}</View>;
+  return (
+    <View style={styles.spinner}>{useSlow(true) && <ActivityIndicator aria-label="Loading" color={primary} />}</View>
+  );
 }
 
 /** What shows for a read that has no data: never something that looks like an empty list. */
@@ -19,7 +21,13 @@ export function Unread({ read: { problem, refetch } }: { read: Read<unknown> }):
 
   const retry = { label: 'Retry', onPress: refetch };
   return problem.code === OFFLINE.code ? (
-    <Blank icon="cloud-offline" tint="amber" title="Not saved on this device" detail="You’re offline. This needs a connection the first time." action={retry} />
+    <Blank
+      icon="cloud-offline"
+      tint="amber"
+      title="Not saved on this device"
+      detail="You’re offline. This needs a connection the first time."
+      action={retry}
+    />
   ) : (
     <Blank icon="alert-circle" tint="red" title="This could not be loaded" detail={problem.message} action={retry} />
   );

@@ -18,8 +18,14 @@ export function Blank({ icon, tint = 'teal', title, detail, action }: BlankProps
     <Stack role={tint === 'red' ? 'alert' : undefined} style={styles.blank}>
       <IconTile icon={icon} tint={tint} />
       <Stack gap="xs" style={styles.words}>
-        <AppText type="strong" style={styles.centred}>{title}</AppText>
-        {!!detail && <AppText type="small" tone="quiet" style={styles.centred}>{detail}</AppText>}
+        <AppText type="strong" style={styles.centred}>
+          {title}
+        </AppText>
+        {!!detail && (
+          <AppText type="small" tone="quiet" style={styles.centred}>
+            {detail}
+          </AppText>
+        )}
       </Stack>
       {action && <Button {...action} kind="soft" compact />}
     </Stack>

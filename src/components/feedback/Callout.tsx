@@ -29,10 +29,14 @@ export function Callout({ kind, message, icon, action, square }: Props): ReactEl
   return (
     <Inline style={[styles.callout, square && styles.square, { backgroundColor: wash }]}>
       <Icon name={icon ?? LOOKS[kind].icon} size={18} color={ink} />
-      <AppText role={kind === 'error' ? 'alert' : 'status'} aria-live="polite" type="label" color={ink} style={FILL}>{message}</AppText>
+      <AppText role={kind === 'error' ? 'alert' : 'status'} aria-live="polite" type="label" color={ink} style={FILL}>
+        {message}
+      </AppText>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText type="label" color={ink} style={styles.actionLabel}>{action.label}</AppText>
+          <AppText type="label" color={ink} style={styles.actionLabel}>
+            {action.label}
+          </AppText>
         </Touchable>
       )}
     </Inline>
@@ -42,6 +46,12 @@ export function Callout({ kind, message, icon, action, square }: Props): ReactEl
 const styles = StyleSheet.create({
   callout: { paddingHorizontal: 14, paddingVertical: GAP.md, borderRadius: CORNER.field },
   square: { paddingHorizontal: GAP.gutter, borderRadius: 0 },
-  action: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, maxWidth: '40%', marginVertical: -GAP.md, justifyContent: 'center' },
+  action: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: '40%',
+    marginVertical: -GAP.md,
+    justifyContent: 'center',
+  },
   actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
 });

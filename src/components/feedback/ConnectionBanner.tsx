@@ -17,14 +17,22 @@ export function ConnectionBanner({ children }: { children: ReactNode }): ReactEl
   const { wash } = usePalette().tints.amber;
   const today = dateOf(useNow());
 
-  const age = readAt ? ` Showing data from ${dateOf(readAt) === today ? timeOf(readAt) : momentText(readAt, today)}.` : '';
+  const age = readAt
+    ? ` Showing data from ${dateOf(readAt) === today ? timeOf(readAt) : momentText(readAt, today)}.`
+    : '';
   const message = online ? problem?.message : `You’re offline.${age}`;
 
   return (
     <View style={FILL}>
       {!!message && (
         <View style={{ paddingTop: insets.top, backgroundColor: wash }}>
-          <Callout square kind="warning" icon={online ? undefined : 'cloud-offline-outline'} message={message} action={online && { label: 'Retry', onPress: retry }} />
+          <Callout
+            square
+            kind="warning"
+            icon={online ? undefined : 'cloud-offline-outline'}
+            message={message}
+            action={online && { label: 'Retry', onPress: retry }}
+          />
         </View>
       )}
       <SafeAreaInsetsContext value={message ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>

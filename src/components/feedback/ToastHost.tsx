@@ -18,7 +18,10 @@ export function ToastHost(): ReactElement {
     device.vibrate?.(toast.kind);
     // iOS has no live regions.
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => toasts.setState({ toast: null }), toast.kind === 'error' || toast.action ? 8000 : 3500);
+    const timer = setTimeout(
+      () => toasts.setState({ toast: null }),
+      toast.kind === 'error' || toast.action ? 8000 : 3500,
+    );
     return () => clearTimeout(timer);
   }, [device, toast, toasts]);
 
@@ -42,7 +45,14 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: GAP.gutter, right: GAP.gutter, bottom: 100, alignItems: 'center', pointerEvents: 'box-none' },
+  host: {
+    position: 'absolute',
+    left: GAP.gutter,
+    right: GAP.gutter,
+    bottom: 100,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   inert: { pointerEvents: 'none' },
   toast: { width: '100%', maxWidth: 440, borderRadius: CORNER.field, boxShadow: LIFT.floating },
 });

@@ -18,13 +18,23 @@ export function ChoiceField<Value>(props: Props<Value>): ReactElement {
 }
 
 /** Several choices at once. `complete` adds those that others bring with them. */
-export function ManyField<Value>({ complete = (values) => values, ...props }: Props<Value> & { complete?(values: Value[]): Value[] }): ReactElement {
+export function ManyField<Value>({
+  complete = (values) => values,
+  ...props
+}: Props<Value> & { complete?(values: Value[]): Value[] }): ReactElement {
   const { value: chosen, onChange, error, disabled } = useField<Value[]>(props);
   return (
     <Field {...props} error={error}>
       <Inline role="group" aria-label={props.label} wrap>
         {props.options.map(({ value, label }) => (
-          <Chip key={label} role="checkbox" label={label} selected={chosen.includes(value)} disabled={disabled} onPress={() => onChange(complete(toggled(chosen, value)))} />
+          <Chip
+            key={label}
+            role="checkbox"
+            label={label}
+            selected={chosen.includes(value)}
+            disabled={disabled}
+            onPress={() => onChange(complete(toggled(chosen, value)))}
+          />
         ))}
       </Inline>
     </Field>

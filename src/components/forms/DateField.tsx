@@ -9,7 +9,7 @@ import { IconButton, InputFrame } from '../basics';
 import { Field, useField, type FieldProps } from './Field';
 
 /** A date input holds half-typed dates too. */
-export function wholeDate(typed: string | null): CalendarDate | undefined {
+export function wholeDate(typed: string | undefined): CalendarDate | undefined {
   return calendarDateField.safeParse(typed).data;
 }
 
@@ -17,25 +17,39 @@ type BoxProps = Omit<DateInputProps, 'text' | 'today' | 'color' | 'scheme'> & { 
 
 export function DateBox({ clearable, ...input }: BoxProps): ReactElement {
   const { DateInput } = useApp().device;
-  const { text, quiet, scheme } = usePalette();
+  const palette = usePalette();
   const today = useToday();
   const date = wholeDate(input.value);
   const clears = clearable && !!input.value && !input.disabled;
 
   return (
     <InputFrame invalid={input.invalid} endsInButton={clears}>
-      <DateInput {...input} text={date ? weekdayDate(date, today) : 'Choose a date'} today={today} color={input.value ? text : quiet} scheme={scheme} />
-      {clears && <IconButton label="Clear the date" icon="close-circle" ground="none" onPress={() => input.onChange('')} />}
+      <DateInput
+        {...input}
+        text={date ? weekdayDate(date, today) : 'Choose a date'}
+        today={today}
+        color={input.value ? palette.text : palette.quiet}
+        palette={palette}
+      />
+      {clears && (
+        <IconButton label="Clear the date" icon="close-circle" ground="none" onPress={() => input.onChange('')} />
+      )}
     </InputFrame>
   );
 }
 
-export function DateField(props: FieldProps): ReactElement {
+export function DateField({ onChoose, ...props }: FieldProps & { onChoose?(date: CalendarDate): void }): ReactElement {
   const { label, optional, onSubmit } = props;
   const { value, onChange, error, disabled } = useField<string>(props);
+
+  function change(typed: string): void {
+    const date = wholeDate(typed);
+    onChange(typed);
+    if (date) onChoose?.(date);
+  }
   return (
     <Field {...props} error={error}>
-      <DateBox {...{ label, value, onChange, onSubmit, disabled }} invalid={!!error} clearable={optional} />
+      <DateBox {...{ label, value, onSubmit, disabled }} onChange={change} invalid={!!error} clearable={optional} />
     </Field>
   );
 }

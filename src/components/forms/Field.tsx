@@ -20,10 +20,16 @@ interface FieldState<Value> {
   disabled: boolean;
 }
 
-export function useField<Value>({ control, name, worksOffline }: FieldProps): FieldState<Value> {
+export function useField<Value>({ control, name, worksOffline }: Omit<FieldProps, 'label'>): FieldState<Value> {
   const { field, fieldState } = useController({ control, name });
   const { onChange, ref: register } = field;
-  return { value: field.value as Value, onChange, register, error: fieldState.error?.message, disabled: !useOnline() && !worksOffline };
+  return {
+    value: field.value as Value,
+    onChange,
+    register,
+    error: fieldState.error?.message,
+    disabled: !useOnline() && !worksOffline,
+  };
 }
 
 interface Props extends Pick<FieldProps, 'label' | 'hint' | 'optional'> {
@@ -37,11 +43,23 @@ export function Field({ label, hint, optional, error, children }: Props): ReactE
     <Stack gap="sm">
       <AppText type="label">
         {label}
-        {optional && <AppText type="caption" tone="quiet" style={{ fontWeight: 'normal' }}>{'  Optional'}</AppText>}
+        {optional && (
+          <AppText type="caption" tone="quiet" style={{ fontWeight: 'normal' }}>
+            {'  Optional'}
+          </AppText>
+        )}
       </AppText>
       {children}
-      {!!error && <AppText role="alert" aria-live="polite" type="small" tone="danger">{error}</AppText>}
-      {!error && !!hint && <AppText type="caption" tone="quiet">{hint}</AppText>}
+      {!!error && (
+        <AppText role="alert" aria-live="polite" type="small" tone="danger">
+          {error}
+        </AppText>
+      )}
+      {!error && !!hint && (
+        <AppText type="caption" tone="quiet">
+          {hint}
+        </AppText>
+      )}
     </Stack>
   );
 }

@@ -14,13 +14,28 @@ function useDiscardQuestion({ changed, isSaved }: FormStatus): () => Promise<boo
 
   return async () =>
     isSaved() ||
-    confirm({ title: 'Discard your changes?', message: 'What you entered has not been saved.', confirm: 'Discard', decline: 'Keep editing', destructive: true });
+    confirm({
+      title: 'Discard your changes?',
+      message: 'What you entered has not been saved.',
+      confirm: 'Discard',
+      decline: 'Keep editing',
+      destructive: true,
+    });
 }
 
-export function FormScreen({ form, submitLabel, blocker, children, ...header }: HeaderProps & SubmitProps & { children: ReactNode }): ReactElement {
+export function FormScreen({
+  form,
+  submitLabel,
+  blocker,
+  children,
+  ...header
+}: HeaderProps & SubmitProps & { children: ReactNode }): ReactElement {
   const navigation = useNavigation();
   const mayLeave = useDiscardQuestion(form);
-  usePreventRemove(form.changed, ({ data }) => void mayLeave().then((allowed) => allowed && navigation.dispatch(data.action)));
+  usePreventRemove(
+    form.changed,
+    ({ data }) => void mayLeave().then((allowed) => allowed && navigation.dispatch(data.action)),
+  );
 
   return (
     <Screen {...header} footer={<SubmitBar form={form} submitLabel={submitLabel} blocker={blocker} />}>
@@ -29,7 +44,12 @@ export function FormScreen({ form, submitLabel, blocker, children, ...header }: 
   );
 }
 
-export function FormSheet({ title, detail, children, ...submit }: SubmitProps & { title: string; detail?: string; children: ReactNode }): ReactElement {
+export function FormSheet({
+  title,
+  detail,
+  children,
+  ...submit
+}: SubmitProps & { title: string; detail?: string; children: ReactNode }): ReactElement {
   const { guard } = useProvided(SheetContext);
   const mayLeave = useDiscardQuestion(submit.form);
   useEffect(() => (submit.form.changed ? guard(mayLeave) : undefined));

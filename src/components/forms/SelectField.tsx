@@ -11,11 +11,12 @@ interface Props extends FieldProps {
   placeholder: string;
   /** The words for the value that the form started with. */
   initialLabel?: string | null;
+  onChoose?(): void;
   /** The sheet to choose in. */
   children(picking: Picking<string>): ReactNode;
 }
 
-export function SelectField({ placeholder, initialLabel, children, ...props }: Props): ReactElement {
+export function SelectField({ placeholder, initialLabel, onChoose, children, ...props }: Props): ReactElement {
   const { value, onChange, error, disabled } = useField<string>(props);
   const [picked, setPicked] = useKeptState<Option<string> | null>(`picked:${props.name}`, null);
   const showSheet = useShowSheet();
@@ -23,16 +24,19 @@ export function SelectField({ placeholder, initialLabel, children, ...props }: P
 
   async function choose(): Promise<void> {
     const option = await showSheet<Option<string>>((onPick) => children({ title: props.label, value, onPick }));
-    if (!option) return;
+    if (!option || option.value === value) return;
     setPicked(option);
     onChange(option.value);
+    onChoose?.();
   }
 
   return (
     <Field {...props} error={error}>
       <Touchable aria-label={`${props.label}: ${shown || placeholder}`} disabled={disabled} onPress={choose}>
         <InputFrame invalid={!!error}>
-          <AppText tone={shown ? 'text' : 'quiet'} numberOfLines={1} style={FILL}>{shown || placeholder}</AppText>
+          <AppText tone={shown ? 'text' : 'quiet'} numberOfLines={1} style={FILL}>
+            {shown || placeholder}
+          </AppText>
           <Icon name="chevron-down" size={18} />
         </InputFrame>
       </Touchable>

@@ -26,9 +26,21 @@ export function SubmitBar({ form, submitLabel, blocker, destructive, worksOfflin
   const problem = blocker ?? form.problem;
   return (
     <>
-      {offline && <Callout kind="warning" icon="cloud-offline-outline" message="This form needs a connection. What you entered is kept." />}
+      {offline && (
+        <Callout
+          kind="warning"
+          icon="cloud-offline-outline"
+          message="This form needs a connection. What you entered is kept."
+        />
+      )}
       {!offline && problem && <Callout kind="error" message={problem.message} action={remedyFor(problem, form)} />}
-      <Button label={submitLabel} destructive={destructive} busy={form.submitting} disabled={offline || !!blocker} onPress={form.submit} />
+      <Button
+        label={submitLabel}
+        destructive={destructive}
+        busy={form.submitting}
+        disabled={offline || !!blocker}
+        onPress={form.submit}
+      />
     </>
   );
 }

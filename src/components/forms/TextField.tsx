@@ -4,7 +4,10 @@ import { StyleSheet, type TextInputProps } from 'react-native';
 import { BareInput, InputFrame } from '../basics';
 import { Field, useField, type FieldProps } from './Field';
 
-type InputProps = Pick<TextInputProps, 'placeholder' | 'multiline' | 'inputMode' | 'autoComplete' | 'autoCapitalize' | 'autoFocus'>;
+type InputProps = Pick<
+  TextInputProps,
+  'placeholder' | 'multiline' | 'inputMode' | 'autoComplete' | 'autoCapitalize' | 'autoFocus'
+>;
 
 export function TextField(props: FieldProps & InputProps): ReactElement {
   const { label, placeholder, multiline, inputMode, autoComplete = 'off', autoCapitalize, autoFocus, onSubmit } = props;
@@ -32,7 +35,9 @@ export function TextField(props: FieldProps & InputProps): ReactElement {
 /** Says what it has understood, before anything is saved. */
 export function MoneyField({ currency, ...props }: FieldProps & { currency: string | null }): ReactElement {
   const { amount } = readAmount(useField<string>(props).value, currency);
-  return <TextField {...props} inputMode="decimal" hint={amount ? `Read as ${formatMoney(amount, currency)}` : props.hint} />;
+  return (
+    <TextField {...props} inputMode="decimal" hint={amount ? `Read as ${formatMoney(amount, currency)}` : props.hint} />
+  );
 }
 
 const styles = StyleSheet.create({

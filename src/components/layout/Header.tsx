@@ -13,6 +13,8 @@ import { MenuButton } from '../sheets';
 export interface HeaderProps {
   title: string;
   subtitle?: string;
+  /** Stands beside the subtitle. */
+  badge?: ReactNode;
   /** A `tab` has no way back. A `section` has none at a desk, where the sidebar leads to it. */
   place?: 'tab' | 'section';
   trailing?: ReactNode;
@@ -23,7 +25,7 @@ export interface HeaderProps {
 
 const LONG_TITLE = 20;
 
-export function Header({ title, subtitle, place, trailing, action, menu = [] }: HeaderProps): ReactElement {
+export function Header({ title, subtitle, badge, place, trailing, action, menu = [] }: HeaderProps): ReactElement {
   const navigation = useNavigation();
   const atDesk = useAtDesk();
   const { scheme } = usePalette();
@@ -35,8 +37,17 @@ export function Header({ title, subtitle, place, trailing, action, menu = [] }: 
       {underStatusBar && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
       {leadsBack && <IconButton label="Back" icon="arrow-back" onPress={navigation.goBack} />}
       <View style={FILL}>
-        <AppText role="heading" type={title.length > LONG_TITLE && !atDesk ? 'strong' : 'title'} numberOfLines={2}>{title}</AppText>
-        {!!subtitle && <AppText type="small" tone="quiet" numberOfLines={1}>{subtitle}</AppText>}
+        <AppText role="heading" type={title.length > LONG_TITLE && !atDesk ? 'strong' : 'title'} numberOfLines={2}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <Inline>
+            <AppText type="small" tone="quiet" numberOfLines={1} style={styles.subtitle}>
+              {subtitle}
+            </AppText>
+            {badge}
+          </Inline>
+        )}
       </View>
       <Inline>
         {trailing}
@@ -47,4 +58,4 @@ export function Header({ title, subtitle, place, trailing, action, menu = [] }: 
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: TOUCH_SIZE + 4 } });
+const styles = StyleSheet.create({ header: { minHeight: TOUCH_SIZE + 4 }, subtitle: { flexShrink: 1 } });

@@ -19,7 +19,9 @@ export function BrandSurface({ children, ...rest }: ViewProps): ReactElement {
 export function Hero({ children }: { children: ReactNode }): ReactElement {
   return (
     <BrandSurface style={[styles.hero, { paddingTop: useSafeAreaInsets().top + GAP.gutter }]}>
-      <Stack gap="xs" style={styles.column}>{children}</Stack>
+      <Stack gap="xs" style={styles.column}>
+        {children}
+      </Stack>
     </BrandSurface>
   );
 }

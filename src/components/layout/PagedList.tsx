@@ -42,7 +42,15 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
   );
 }
 
-function Rows<Item extends { id: string }>({ list, items, children, header, groupOf, focusId, thread }: Props<Item> & { items: Item[] }): ReactElement {
+function Rows<Item extends { id: string }>({
+  list,
+  items,
+  children,
+  header,
+  groupOf,
+  focusId,
+  thread,
+}: Props<Item> & { items: Item[] }): ReactElement {
   const { hasMore, loadMore, problem, outdated } = list;
   const rows = useRef<FlashListRef<Item>>(null);
   const [drawn, setDrawn] = useState(false);
@@ -53,7 +61,8 @@ function Rows<Item extends { id: string }>({ list, items, children, header, grou
   const searchedThrough = focusIndex === -1 && hasMore ? items.length : 0;
   useEffect(() => {
     if (searchedThrough) void loadMore();
-    else if (drawn && focusIndex !== undefined && focusIndex >= 0) void rows.current?.scrollToIndex({ index: focusIndex, viewPosition: 0.3 });
+    else if (drawn && focusIndex !== undefined && focusIndex >= 0)
+      void rows.current?.scrollToIndex({ index: focusIndex, viewPosition: 0.3 });
   }, [drawn, focusIndex, loadMore, searchedThrough]);
 
   useEffect(() => {
@@ -79,11 +88,15 @@ function Rows<Item extends { id: string }>({ list, items, children, header, grou
           </Stack>
         );
       }}
-      ListHeaderComponent={<Stack style={[styles.row, header ? styles.header : styles.noHeader]}>{thread ? more : header}</Stack>}
+      ListHeaderComponent={
+        <Stack style={[styles.row, header ? styles.header : styles.noHeader]}>{thread ? more : header}</Stack>
+      }
       ListFooterComponent={thread ? null : <View style={{ paddingBottom: clearance }}>{more}</View>}
       maintainVisibleContentPosition={thread ? THREAD_POSITION : LIST_POSITION}
       keyboardShouldPersistTaps="handled"
-      {...(thread ? { onStartReached: reachEdge } : { onEndReached: reachEdge, onEndReachedThreshold: 2, refreshControl })}
+      {...(thread
+        ? { onStartReached: reachEdge }
+        : { onEndReached: reachEdge, onEndReachedThreshold: 2, refreshControl })}
     />
   );
 }

@@ -36,10 +36,14 @@ export function Screen({ search, toolbar, footer, children, ...header }: Props):
         </Stack>
       </View>
       <View style={FILL}>{children}</View>
-      {!atDesk && header.action && <Button {...header.action} kind="accent" style={[styles.floating, { marginBottom: bottom }]} />}
+      {!atDesk && header.action && (
+        <Button {...header.action} kind="accent" style={[styles.floating, { marginBottom: bottom }]} />
+      )}
       {!!footer && (
         <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, { paddingBottom: bottom }]}>
-          <Stack gap="sm" style={styles.barContent}>{footer}</Stack>
+          <Stack gap="sm" style={styles.barContent}>
+            {footer}
+          </Stack>
         </KeyboardStickyView>
       )}
     </View>
@@ -52,5 +56,11 @@ const useStyles = themedStyles((palette) => ({
   tealBar: { backgroundColor: BRAND.teal, borderBottomWidth: 0 },
   barContent: { ...READABLE, paddingHorizontal: GAP.gutter, paddingVertical: 14 },
   footer: { backgroundColor: palette.card, borderTopWidth: 1, borderTopColor: palette.line },
-  floating: { position: 'absolute', right: GAP.gutter, bottom: GAP.xl, borderRadius: CORNER.round, boxShadow: LIFT.floating },
+  floating: {
+    position: 'absolute',
+    right: GAP.gutter,
+    bottom: GAP.xl,
+    borderRadius: CORNER.round,
+    boxShadow: LIFT.floating,
+  },
 }));

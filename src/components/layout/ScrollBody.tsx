@@ -12,7 +12,9 @@ export function ScrollBody({ children, gap }: { children: ReactNode; gap?: keyof
   const paddingBottom = useSafeAreaInsets().bottom + FLOATING_CLEARANCE;
   return (
     <KeyboardAwareScrollView bottomOffset={FLOATING_CLEARANCE} keyboardShouldPersistTaps="handled">
-      <Stack gap={gap} style={[styles.column, { paddingBottom }]}>{children}</Stack>
+      <Stack gap={gap} style={[styles.column, { paddingBottom }]}>
+        {children}
+      </Stack>
     </KeyboardAwareScrollView>
   );
 }
@@ -21,7 +23,12 @@ export function ScrollBody({ children, gap }: { children: ReactNode; gap?: keyof
 export function SideScroll({ children }: { children: ReactNode }): ReactElement {
   if (useAtDesk()) return <Inline wrap>{children}</Inline>;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.edgeToEdge}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.edgeToEdge}
+    >
       <Inline style={styles.row}>{children}</Inline>
     </ScrollView>
   );

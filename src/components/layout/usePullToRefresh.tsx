@@ -8,5 +8,12 @@ import { useWorkspace } from '../../stores/context';
 export function usePullToRefresh(): ReactElement<RefreshControlProps> {
   const { client } = useWorkspace().cache;
   const [refresh, refreshing] = useTask(() => client.refetchQueries({ type: 'active' }));
-  return <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={usePalette().primary} colors={[BRAND.teal]} />;
+  return (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={refresh}
+      tintColor={usePalette().primary}
+      colors={[BRAND.teal]}
+    />
+  );
 }

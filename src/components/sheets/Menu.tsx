@@ -15,7 +15,9 @@ export function useMenu(): (title: string, actions: Actions, detail?: string) =>
     const chosen = await showSheet<Action>((close) => (
       <Sheet title={title} detail={detail}>
         <View>
-          {offered(actions).map((action) => <SheetRow key={action.label} {...action} onPress={() => close(action)} />)}
+          {offered(actions).map((action) => (
+            <SheetRow key={action.label} {...action} onPress={() => close(action)} />
+          ))}
         </View>
       </Sheet>
     ));
@@ -33,5 +35,7 @@ export function MenuButton({ title, actions, ground = 'none' }: Props): ReactEle
   const showMenu = useMenu();
   if (offered(actions).length === 0) return null;
   const icon = ground === 'none' ? 'ellipsis-vertical' : 'ellipsis-horizontal';
-  return <IconButton label={`Actions for ${title}`} icon={icon} ground={ground} onPress={() => showMenu(title, actions)} />;
+  return (
+    <IconButton label={`Actions for ${title}`} icon={icon} ground={ground} onPress={() => showMenu(title, actions)} />
+  );
 }

@@ -11,13 +11,19 @@ import { Sheet } from './Sheet';
 const SEARCHABLE_FROM = 10;
 
 /** Picks from options that the app knows. */
-export function PickerSheet<Value>({ options, ...picking }: Picking<Value> & { options: readonly Option<Value>[] }): ReactElement {
+export function PickerSheet<Value>({
+  options,
+  ...picking
+}: Picking<Value> & { options: readonly Option<Value>[] }): ReactElement {
   const search = useSearch();
   const wanted = foldText(search.typed.trim());
   return (
     <Sheet title={picking.title}>
       {options.length >= SEARCHABLE_FROM && <SearchField search={search} label="Search" />}
-      <OptionRows {...picking} options={options.filter(({ label, detail = '' }) => foldText(`${label} ${detail}`).includes(wanted))} />
+      <OptionRows
+        {...picking}
+        options={options.filter(({ label, detail = '' }) => foldText(`${label} ${detail}`).includes(wanted))}
+      />
     </Sheet>
   );
 }
@@ -32,11 +38,20 @@ interface LookupProps<Item, Value> extends Picking<Value> {
 }
 
 /** Picks from records that the server pages and searches. */
-export function LookupSheet<Item, Value>({ list, search, toOption, none, whenEmpty, ...picking }: LookupProps<Item, Value>): ReactElement {
+export function LookupSheet<Item, Value>({
+  list,
+  search,
+  toOption,
+  none,
+  whenEmpty,
+  ...picking
+}: LookupProps<Item, Value>): ReactElement {
   const searching = !!search?.typed || !!search?.q || list.outdated;
   return (
     <Sheet title={picking.title}>
-      {search && (searching || (list.data?.length ?? 0) >= SEARCHABLE_FROM) && <SearchField search={search} label="Search by name" />}
+      {search && (searching || (list.data?.length ?? 0) >= SEARCHABLE_FROM) && (
+        <SearchField search={search} label="Search by name" />
+      )}
       <Awaited read={list}>
         {(items) =>
           items.length === 0 && !searching ? (

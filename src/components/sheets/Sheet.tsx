@@ -17,7 +17,15 @@ const DISMISS_DRAG = 90;
 export const sheetTitleId = (depth: number): string => `sheet-title-${depth}`;
 
 /** A bottom sheet on a phone, and a centred dialog at a desk. Show it with `useShowSheet`. */
-export function Sheet({ title, detail, children }: { title: string; detail?: string; children: ReactNode }): ReactElement {
+export function Sheet({
+  title,
+  detail,
+  children,
+}: {
+  title: string;
+  detail?: string;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   const atDesk = useAtDesk();
   const insets = useSafeAreaInsets();
@@ -36,7 +44,10 @@ export function Sheet({ title, detail, children }: { title: string; detail?: str
     });
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.stage, atDesk && styles.deskStage, { paddingTop: insets.top + GAP.xxl }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.stage, atDesk && styles.deskStage, { paddingTop: insets.top + GAP.xxl }]}
+    >
       <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={dismiss} />
       <Animated.View style={[styles.sheet, atDesk && styles.dialog, position]}>
         {!atDesk && (
@@ -48,12 +59,21 @@ export function Sheet({ title, detail, children }: { title: string; detail?: str
         )}
         <Inline style={styles.header}>
           <View style={FILL}>
-            <AppText id={sheetTitleId(depth)} role="heading" aria-level={2} type="heading" numberOfLines={3}>{title}</AppText>
-            {!!detail && <AppText type="small" tone="quiet">{detail}</AppText>}
+            <AppText id={sheetTitleId(depth)} role="heading" aria-level={2} type="heading" numberOfLines={3}>
+              {title}
+            </AppText>
+            {!!detail && (
+              <AppText type="small" tone="quiet">
+                {detail}
+              </AppText>
+            )}
           </View>
           <IconButton label="Close" icon="close" onPress={dismiss} />
         </Inline>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + GAP.gutter }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + GAP.gutter }]}
+        >
           {children}
         </ScrollView>
       </Animated.View>
@@ -65,8 +85,21 @@ const useStyles = themedStyles((palette) => ({
   stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   deskStage: { justifyContent: 'center' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: BRAND.scrim },
-  sheet: { width: '100%', maxWidth: 640, flexShrink: 1, borderTopLeftRadius: CORNER.hero, borderTopRightRadius: CORNER.hero, backgroundColor: palette.card },
-  dialog: { maxWidth: 480, marginBottom: GAP.xxl, paddingTop: GAP.gutter, borderRadius: CORNER.hero, overflow: 'hidden' },
+  sheet: {
+    width: '100%',
+    maxWidth: 640,
+    flexShrink: 1,
+    borderTopLeftRadius: CORNER.hero,
+    borderTopRightRadius: CORNER.hero,
+    backgroundColor: palette.card,
+  },
+  dialog: {
+    maxWidth: 480,
+    marginBottom: GAP.xxl,
+    paddingTop: GAP.gutter,
+    borderRadius: CORNER.hero,
+    overflow: 'hidden',
+  },
   grip: { alignItems: 'center', paddingVertical: 10 },
   handle: { width: 40, height: 4, borderRadius: CORNER.round, backgroundColor: palette.line },
   header: { paddingHorizontal: GAP.gutter, paddingBottom: GAP.sm },

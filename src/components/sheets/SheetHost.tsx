@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'r
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { useKeep, useKept } from '../../hooks/useKeptInput';
 import { SheetContext, type SheetControls } from '../../hooks/useSheet';
 import { useApp } from '../../stores/context';
 import type { OpenSheet } from '../../stores/sheets';
@@ -12,10 +13,23 @@ import { sheetTitleId } from './Sheet';
 export function SheetHost(): ReactElement {
   const { sheets } = useApp();
   const { stack } = useStore(sheets);
-  useEffect(() => () => sheets.setState({ stack: [] }), [sheets]);
+  const interruptedForms = useKept<OpenSheet[]>('sheets');
+  useKeep(
+    'sheets',
+    stack.filter(({ isForm }) => isForm),
+  );
+
+  useEffect(() => {
+    if (interruptedForms) sheets.setState({ stack: interruptedForms });
+    return () => sheets.setState({ stack: [] });
+  }, [interruptedForms, sheets]);
 
   return stack.reduceRight(
-    (above, sheet, index) => <Layer key={sheet.id} sheet={sheet} depth={index + 1}>{above}</Layer>,
+    (above, sheet, index) => (
+      <Layer key={sheet.id} sheet={sheet} depth={index + 1}>
+        {above}
+      </Layer>
+    ),
     <ToastHost />,
   );
 }

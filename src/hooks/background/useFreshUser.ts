@@ -16,4 +16,3 @@ export function useFreshUser(): void {
     if (differs) inBackground(device, 'unexpected', api.auth.refresh());
   }, [api, device, me, user]);
 }
-

@@ -10,7 +10,11 @@ export function useHomeCounts(): Read<HomeCounts> {
 
 export function useUsers(query: UserQuery): ListRead<ManagedUser> {
   const { users } = useApp().api;
-  return useList({ key: ['accounts', 'users', query], read: (page) => users.list({ ...query, ...page }), filtered: true });
+  return useList({
+    key: ['accounts', 'users', query],
+    read: (page) => users.list({ ...query, ...page }),
+    filtered: true,
+  });
 }
 
 export function useManagedUser(id: string): Read<ManagedUser> {

@@ -7,7 +7,11 @@ import { useWrites } from './writes';
 /** `all` is for admins. */
 export function useAppointments(whose: 'own' | 'all', query: AppointmentQuery): ListRead<Appointment> {
   const list = useApp().api.appointments[whose];
-  return useList({ key: ['medical', 'appointments', whose, query], read: (page) => list({ ...query, ...page }), filtered: true });
+  return useList({
+    key: ['medical', 'appointments', whose, query],
+    read: (page) => list({ ...query, ...page }),
+    filtered: true,
+  });
 }
 
 export function useAppointment(id: string): Read<Appointment> {

@@ -11,12 +11,20 @@ export function useMedicalSummary(year: number): Read<MedicalSummary> {
 
 export function useBenefits(query: BenefitQuery): ListRead<Benefit> {
   const { benefits } = useApp().api;
-  return useList({ key: ['medical', 'benefits', query], read: (page) => benefits.list({ ...query, ...page }), filtered: true });
+  return useList({
+    key: ['medical', 'benefits', query],
+    read: (page) => benefits.list({ ...query, ...page }),
+    filtered: true,
+  });
 }
 
 export function useEmployeesWithoutBenefit(query: BenefitQuery): ListRead<ManagedUser> {
   const { benefits } = useApp().api;
-  return useList({ key: ['medical', 'missing', query], read: (page) => benefits.missing({ ...query, ...page }), filtered: true });
+  return useList({
+    key: ['medical', 'missing', query],
+    read: (page) => benefits.missing({ ...query, ...page }),
+    filtered: true,
+  });
 }
 
 export function useBenefitCopyPlan(intoYear: number): Read<BenefitCopyPlan> {

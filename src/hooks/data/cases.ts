@@ -1,4 +1,13 @@
-import type { AuditEntry, Case, CaseCounts, CaseFilter, CaseOverview, Lawyer, LawyerQuery, SearchHit } from '@docketwell/domain';
+import type {
+  AuditEntry,
+  Case,
+  CaseCounts,
+  CaseFilter,
+  CaseOverview,
+  Lawyer,
+  LawyerQuery,
+  SearchHit,
+} from '@docketwell/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { caseKey } from '../../services/cache/keys';
@@ -29,7 +38,9 @@ export async function cacheWholeCase(client: QueryClient, api: Api, id: string):
   const staleTime = FRESH_ENOUGH_MS;
   await Promise.all([
     client.prefetchQuery({ queryKey: summary.key, queryFn: summary.read, staleTime }),
-    ...Object.values<ListSource<unknown>>(sections).map((section) => client.prefetchInfiniteQuery({ ...listOptions(section), staleTime })),
+    ...Object.values<ListSource<unknown>>(sections).map((section) =>
+      client.prefetchInfiniteQuery({ ...listOptions(section), staleTime }),
+    ),
   ]);
 }
 
@@ -46,7 +57,11 @@ export function useCaseHistory(id: string): ListRead<AuditEntry> {
 
 export function useLawyers(query: LawyerQuery): ListRead<Lawyer> {
   const { cases } = useApp().api;
-  return useList({ key: ['legal', 'lawyers', query], read: (page) => cases.lawyers({ ...query, ...page }), filtered: true });
+  return useList({
+    key: ['legal', 'lawyers', query],
+    read: (page) => cases.lawyers({ ...query, ...page }),
+    filtered: true,
+  });
 }
 
 export function useCaseOverview(): Read<CaseOverview> {

@@ -31,7 +31,8 @@ export function useMessageDraft(caseId: string): Composing {
   const { drafts } = useWorkspace();
   const writes = useMessageWrites();
   const draft = useStore(drafts, ({ byCase }) => byCase[caseId]) ?? BLANK;
-  const store = (next: MessageDraft | undefined): void => drafts.setState(({ byCase }) => ({ byCase: { ...byCase, [caseId]: next } }));
+  const store = (next: MessageDraft | undefined): void =>
+    drafts.setState(({ byCase }) => ({ byCase: { ...byCase, [caseId]: next } }));
 
   return {
     draft,

@@ -6,7 +6,11 @@ import { useWrites } from './writes';
 
 export function useProviders(query: ProviderQuery): ListRead<Provider> {
   const { providers } = useApp().api;
-  return useList({ key: ['medical', 'providers', query], read: (page) => providers.list({ ...query, ...page }), filtered: true });
+  return useList({
+    key: ['medical', 'providers', query],
+    read: (page) => providers.list({ ...query, ...page }),
+    filtered: true,
+  });
 }
 
 export function useProvider(id: string): Read<Provider> {

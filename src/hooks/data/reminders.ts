@@ -8,8 +8,16 @@ import { UNSEEN } from './reads';
 export function useReminders(): { permission?: ReminderPermission; wanted?: Reminder[] } {
   const { api, device } = useApp();
   const { reminders } = device;
-  const permission = useQuery({ queryKey: ['any', 'reminder-permission'], queryFn: reminders?.permission ?? skipToken, meta: UNSEEN });
-  const wanted = useQuery({ queryKey: ['any', 'reminders'], queryFn: reminders ? api.agenda.reminders : skipToken, meta: UNSEEN });
+  const permission = useQuery({
+    queryKey: ['any', 'reminder-permission'],
+    queryFn: reminders?.permission ?? skipToken,
+    meta: UNSEEN,
+  });
+  const wanted = useQuery({
+    queryKey: ['any', 'reminders'],
+    queryFn: reminders ? api.agenda.reminders : skipToken,
+    meta: UNSEEN,
+  });
   return { permission: permission.data, wanted: wanted.data?.items };
 }
 

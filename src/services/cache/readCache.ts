@@ -26,7 +26,9 @@ export interface ReadCache {
 /** One long scroll must not push everything else out of a bounded store. */
 function serialize(query: PersistedQuery): string {
   const { pages, pageParams } = query.state.data as Partial<InfiniteData<unknown>>;
-  const data = pages ? { pages: pages.slice(0, SAVED_PAGES), pageParams: pageParams?.slice(0, SAVED_PAGES) } : query.state.data;
+  const data = pages
+    ? { pages: pages.slice(0, SAVED_PAGES), pageParams: pageParams?.slice(0, SAVED_PAGES) }
+    : query.state.data;
   return JSON.stringify({ ...query, state: { ...query.state, data } });
 }
 
@@ -71,7 +73,8 @@ export function createReadCache(userId: string, api: Api, store: TextStore): Rea
         caseIds.forEach((id) => lost.delete(id));
       }
 
-      const tellsOfLostCase = (query: Parameters<typeof caseIdsOf>[0]): boolean => caseIdsOf(query).some((id) => lost.has(id));
+      const tellsOfLostCase = (query: Parameters<typeof caseIdsOf>[0]): boolean =>
+        caseIdsOf(query).some((id) => lost.has(id));
       await Promise.all(saved.filter(tellsOfLostCase).map(({ key }) => store.removeItem(key)));
       await client.resetQueries({ predicate: tellsOfLostCase });
     },

@@ -1,4 +1,14 @@
-import type { AgendaDay, AgendaDaysQuery, AgendaItem, AgendaQuery, MailPreferences, Notice, Page, PageQuery, Reminder } from '@docketwell/domain';
+import type {
+  AgendaDay,
+  AgendaDaysQuery,
+  AgendaItem,
+  AgendaQuery,
+  MailPreferences,
+  Notice,
+  Page,
+  PageQuery,
+  Reminder,
+} from '@docketwell/domain';
 
 export interface AgendaApi {
   agenda: {

@@ -1,4 +1,25 @@
-import type { AuditEntry, Case, CaseChanges, CaseCounts, CaseFilter, CaseInput, CaseQuery, CaseStatus, HandoverInput, KeyDate, KeyDateDetails, Lawyer, LawyerQuery, Message, MessageInput, Page, PageQuery, Procedure, ProcedureChanges, ProcedureInput } from '@docketwell/domain';
+import type {
+  AuditEntry,
+  Case,
+  CaseChanges,
+  CaseCounts,
+  CaseFilter,
+  CaseInput,
+  CaseQuery,
+  CaseStatus,
+  HandoverInput,
+  KeyDate,
+  KeyDateDetails,
+  Lawyer,
+  LawyerQuery,
+  Message,
+  MessageInput,
+  Page,
+  PageQuery,
+  Procedure,
+  ProcedureChanges,
+  ProcedureInput,
+} from '@docketwell/domain';
 
 export interface LegalApi {
   cases: {

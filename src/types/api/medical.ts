@@ -1,4 +1,30 @@
-import type { Appointment, AppointmentQuery, ApprovalQuery, Benefit, BenefitCopyPlan, BenefitInput, BenefitQuery, BookingInput, CalendarDate, DaySlots, DecisionInput, LeaveAction, LeaveDates, LeaveInput, LeaveQuery, LeaveRequest, ManagedUser, MedicalSummary, OutcomeInput, Page, PageQuery, Provider, ProviderChanges, ProviderInput, ProviderQuery } from '@docketwell/domain';
+import type {
+  Appointment,
+  AppointmentQuery,
+  ApprovalQuery,
+  Benefit,
+  BenefitCopyPlan,
+  BenefitInput,
+  BenefitQuery,
+  BookingInput,
+  CalendarDate,
+  DaySlots,
+  DecisionInput,
+  LeaveAction,
+  LeaveDates,
+  LeaveInput,
+  LeaveQuery,
+  LeaveRequest,
+  ManagedUser,
+  MedicalSummary,
+  OutcomeInput,
+  Page,
+  PageQuery,
+  Provider,
+  ProviderChanges,
+  ProviderInput,
+  ProviderQuery,
+} from '@docketwell/domain';
 
 export interface MedicalApi {
   benefits: {

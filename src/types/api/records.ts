@@ -1,8 +1,21 @@
-import type { CaseFilter, CaseOverview, ExportKind, ImportKind, ImportOptions, ImportResult, Page, SearchHit, SearchQuery, SheetFormat, UserQuery } from '@docketwell/domain';
+import type {
+  CaseFilter,
+  CaseOverview,
+  ExportKind,
+  ImportKind,
+  ImportOptions,
+  ImportResult,
+  Page,
+  ProviderQuery,
+  SearchHit,
+  SearchQuery,
+  SheetFormat,
+  UserQuery,
+} from '@docketwell/domain';
 import type { DeviceFile } from '../device';
 import type { Transfer } from './documents';
 
-export type ExportFilter = CaseFilter | UserQuery | { year: number };
+export type ExportFilter = CaseFilter | UserQuery | ProviderQuery | { year: number };
 
 /** What only the real server does: search, the overview, and the files that it reads or writes. */
 export interface RecordsApi {

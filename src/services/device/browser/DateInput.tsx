@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, type CSSProperties, type ReactElement, type Sy
 import type { DateInputProps } from '../../../types/device';
 
 export function DateInput(props: DateInputProps): ReactElement {
-  const { value, label, min, disabled, invalid, color, scheme, onChange, onSubmit } = props;
+  const { value, label, min, disabled, invalid, color, palette, onChange, onSubmit } = props;
   const inputRef = useRef<HTMLInputElement>(null);
 
   // The input is uncontrolled, since writing its value wipes a half-typed date.
@@ -31,7 +31,7 @@ export function DateInput(props: DateInputProps): ReactElement {
       onKeyUp={report}
       onBlur={report}
       onKeyDown={({ key }) => key === 'Enter' && onSubmit?.()}
-      style={{ ...inputStyle, color, colorScheme: scheme }}
+      style={{ ...inputStyle, color, colorScheme: palette.scheme }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { PALETTES } from '../../../constants/theme';
 import { DateInput } from './DateInput';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -16,7 +17,15 @@ const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 function openPicker(props) {
   render(
-    <DateInput value="" text="Choose" label="Start" today="2027-03-10" scheme="light" onChange={onChange} {...props} />,
+    <DateInput
+      value=""
+      text="Choose"
+      label="Start"
+      today="2027-03-10"
+      palette={PALETTES.light}
+      onChange={onChange}
+      {...props}
+    />,
   );
   press('Start');
   return picker.mock.lastCall?.[0];

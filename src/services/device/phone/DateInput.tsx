@@ -7,7 +7,7 @@ import type { DateInputProps } from '../../../types/device';
 import { DateSheet } from './DateSheet';
 
 export function DateInput(props: DateInputProps): ReactElement {
-  const { value, text, label, today, min, disabled, color, scheme, onChange } = props;
+  const { value, text, label, today, min, disabled, color, palette, onChange } = props;
   const [isSheetOpen, setSheetOpen] = useState(false);
 
   // The picker's Dates are made and read in the phone's own zone, so no zone can move the day.
@@ -49,7 +49,7 @@ export function DateInput(props: DateInputProps): ReactElement {
       {isSheetOpen && (
         <DateSheet
           title={label}
-          scheme={scheme}
+          palette={palette}
           initialDate={initialDate}
           minimumDate={minimumDate}
           onChoose={choose}

@@ -2,15 +2,11 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-const COLORS = {
-  light: { card: '#FFFFFF', text: '#0F172A', primary: '#0B4D64' },
-  dark: { card: '#1E1E2E', text: '#E2E8F0', primary: '#5CC3E6' },
-};
+import type { DateInputProps } from '../../../types/device';
 
 interface DateSheetProps {
   title: string;
-  scheme: 'light' | 'dark';
+  palette: DateInputProps['palette'];
   initialDate: Date;
   minimumDate?: Date;
   /** Null clears the field. */
@@ -21,7 +17,7 @@ interface DateSheetProps {
 /** iOS has a calendar view, but no dialog around it. */
 export function DateSheet({
   title,
-  scheme,
+  palette,
   initialDate,
   minimumDate,
   onChoose,
@@ -29,19 +25,18 @@ export function DateSheet({
 }: DateSheetProps): ReactElement {
   const [date, setDate] = useState(initialDate);
   const insets = useSafeAreaInsets();
-  const colors = COLORS[scheme];
 
   return (
     <Modal transparent animationType="fade" supportedOrientations={['portrait', 'landscape']} onRequestClose={onCancel}>
       <View style={styles.backdrop} onAccessibilityEscape={onCancel}>
         <Pressable role="button" aria-label="Cancel" onPress={onCancel} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: insets.bottom }]}>
+        <View style={[styles.sheet, { backgroundColor: palette.card, paddingBottom: insets.bottom }]}>
           <View style={styles.bar}>
-            <Action title="Clear" color={colors.primary} onPress={() => onChoose(null)} />
-            <Text role="heading" style={[styles.title, { color: colors.text }]}>
+            <Action title="Clear" color={palette.primary} onPress={() => onChoose(null)} />
+            <Text role="heading" style={[styles.title, { color: palette.text }]}>
               {title}
             </Text>
-            <Action title="Done" color={colors.primary} onPress={() => onChoose(date)} />
+            <Action title="Done" color={palette.primary} onPress={() => onChoose(date)} />
           </View>
           <ScrollView bounces={false} contentContainerStyle={styles.calendar}>
             <DateTimePicker
@@ -49,8 +44,8 @@ export function DateSheet({
               display="inline"
               value={date}
               minimumDate={minimumDate}
-              themeVariant={scheme}
-              accentColor={colors.primary}
+              themeVariant={palette.scheme}
+              accentColor={palette.primary}
               onValueChange={(_event, tapped) => setDate(tapped)}
             />
           </ScrollView>

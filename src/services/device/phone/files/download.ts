@@ -7,7 +7,7 @@ import { temporaryFile } from './phoneFile';
 
 export async function download(request: DownloadRequest): Promise<DeviceFile> {
   const { url, headers, name, mimeType, signal, onProgress } = request;
-  const folder = createTemporaryFolder();
+  const folder = createTemporaryFolder('downloaded');
   const part = new File(folder, 'download.part');
 
   try {

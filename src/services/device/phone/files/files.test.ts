@@ -88,7 +88,7 @@ describe('a kept file', () => {
 
     const kept = await createFiles().openKept('upload-1', picked);
     kept.release();
-    await files.clearTemporary();
+    await files.clearTemporary('picked');
     expect(textOf(kept.uri)).toBe('the bytes');
 
     await files.discardKept('upload-1');

@@ -1,19 +1,20 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import type { TemporaryKind } from '../../../../types/device';
 import { extensionsOf } from '../../common/fileTypes';
 
-const TEMPORARY = 'temporaryFiles';
 // Where the two pickers put their copies, in case the app stopped before it could move one.
 const PICKER_FOLDERS = ['DocumentPicker', 'ImagePicker'];
 
-export function createTemporaryFolder(): Directory {
-  const folder = new Directory(Paths.cache, TEMPORARY, randomUUID());
+export function createTemporaryFolder(kind: TemporaryKind): Directory {
+  const folder = new Directory(Paths.cache, kind, randomUUID());
   folder.create({ intermediates: true });
   return folder;
 }
 
-export function deleteTemporaryFolders(): void {
-  for (const name of [TEMPORARY, ...PICKER_FOLDERS]) deleteFolder(new Directory(Paths.cache, name));
+export function deleteTemporaryFolders(kind: TemporaryKind): void {
+  for (const name of kind === 'picked' ? [kind, ...PICKER_FOLDERS] : [kind])
+    deleteFolder(new Directory(Paths.cache, name));
 }
 
 /** Worked out from the id each time, since iOS moves the app's folders at an update. */

@@ -10,7 +10,8 @@ const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
 
 export function createFiles(): Files {
   // Whatever was open or shared when the app last stopped.
-  deleteTemporaryFolders();
+  deleteTemporaryFolders('picked');
+  deleteTemporaryFolders('downloaded');
 
   return {
     sources: ['files', 'photos', 'camera'],
@@ -20,6 +21,6 @@ export function createFiles(): Files {
     openKept: (id, facts) => promised(() => openKept(id, facts)),
     discardKept: (id) => promised(() => discardKept(id)),
     download,
-    clearTemporary: () => promised(deleteTemporaryFolders),
+    clearTemporary: (kind) => promised(() => deleteTemporaryFolders(kind)),
   };
 }

@@ -33,7 +33,7 @@ function fileAt(content: File, name: string, mimeType: string): Omit<DeviceFile,
 
     async handOver() {
       // A copy, under its real name: the other app may read it after this file is released.
-      const copy = new File(createTemporaryFolder(), nameOnDisk(name));
+      const copy = new File(createTemporaryFolder('downloaded'), nameOnDisk(name));
       await content.copy(copy);
       await shareAsync(copy.uri, { mimeType, dialogTitle: name });
     },

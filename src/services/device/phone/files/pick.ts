@@ -64,7 +64,7 @@ function photoAt(uri: string, stem = `Photo ${lightFormat(new Date(), 'yyyy-MM-d
 
 async function adopt({ uri, name, mimeType: declaredType }: PickedCopy): Promise<DeviceFile> {
   const mimeType = mimeTypeOf(name, declaredType);
-  const folder = createTemporaryFolder();
+  const folder = createTemporaryFolder('picked');
   await new File(uri).move(contentIn(folder, mimeType));
   return temporaryFile(folder, name, mimeType);
 }

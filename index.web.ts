@@ -1,0 +1,4 @@
+import { launch } from './App';
+import { createBrowserDevice } from './src/services/device/browser';
+
+launch(location.origin, createBrowserDevice());

@@ -1,0 +1,3 @@
+export * from './CaseCard';
+export * from './KeyDateCard';
+export * from './LawyerPickers';

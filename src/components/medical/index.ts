@@ -1,0 +1,3 @@
+export * from './AppointmentCard';
+export * from './CancelAppointment';
+export * from './LeaveCard';

@@ -1,0 +1,30 @@
+import { formatDate } from '@docketwell/domain';
+import type { ReactElement } from 'react';
+import { Card } from '../../components/basics';
+import { DocumentRow } from '../../components/documents';
+import { PagedList, Screen } from '../../components/layout';
+import { useAppointments } from '../../hooks/data/appointments';
+import { dotted } from '../../utils/text';
+
+export function ReportsScreen(): ReactElement {
+  return (
+    <Screen title="Reports">
+      <PagedList
+        list={useAppointments('own', { view: 'reports' })}
+        empty={{
+          icon: 'document-text',
+          title: 'No reports yet',
+          detail: 'When a report on one of your visits is ready, it appears here.',
+        }}
+      >
+        {({ report, providerName, date }) =>
+          report && (
+            <Card>
+              <DocumentRow document={report} detail={dotted(providerName, formatDate(date))} />
+            </Card>
+          )
+        }
+      </PagedList>
+    </Screen>
+  );
+}

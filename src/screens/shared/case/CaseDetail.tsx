@@ -1,0 +1,89 @@
+import { CASE_SECTIONS, closedProblem, isNewFor, type Case, type CaseSection } from '@docketwell/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StatusPill } from '../../../components/basics';
+import { DropArea, useAttach } from '../../../components/documents';
+import { Blank, Unread } from '../../../components/feedback';
+import { Screen, type HeaderProps } from '../../../components/layout';
+import { useCase, useCaseWrites, useWholeCaseCached } from '../../../hooks/data/cases';
+import { useAtDesk } from '../../../hooks/useTheme';
+import { useUser } from '../../../hooks/useUser';
+import { useWhenSeen } from '../../../hooks/useWhenSeen';
+import type { Action } from '../../../types/ui';
+import { dotted, isolated } from '../../../utils/text';
+import { DocumentsSection } from './DocumentsSection';
+import { MessagesSection } from './MessagesSection';
+import { ProceduresSection } from './ProceduresSection';
+import { SectionTabs } from './SectionTabs';
+import { SummarySection } from './SummarySection';
+import { useCaseActions } from './useCaseActions';
+
+interface Props extends Pick<HeaderProps, 'place'> {
+  id: string;
+  section?: CaseSection;
+  /** The procedure or message to scroll to. */
+  focus?: string;
+  onSection(section: CaseSection): void;
+}
+
+/** One case, for both legal roles: a screen of its own, or the pane beside a list. */
+export function CaseDetail(props: Props): ReactElement {
+  const read = useCase(props.id);
+  const [wasShown, setWasShown] = useState(false);
+  if (read.data && !wasShown) setWasShown(true);
+  if (read.data) return <Sections {...props} legalCase={read.data} />;
+
+  return (
+    <Screen title="Case" place={props.place}>
+      {wasShown && read.problem?.status === 404 ? (
+        <Blank
+          icon="swap-horizontal"
+          tint="grey"
+          title="This case was reassigned"
+          detail="Another lawyer has it now, so it has been removed from this device."
+        />
+      ) : (
+        <Unread read={read} />
+      )}
+    </Screen>
+  );
+}
+
+function Sections({ legalCase, section: asked, focus, place, onSection }: Props & { legalCase: Case }): ReactElement {
+  const navigation = useNavigation();
+  const { id, number, opposingParty } = legalCase;
+  const section = CASE_SECTIONS.find((known) => known === asked) ?? 'summary';
+  const closed = !!closedProblem(legalCase);
+  const actions = useCaseActions(legalCase);
+  const attach = useAttach({ place: { caseId: id }, placeName: number });
+  const { markSeen } = useCaseWrites();
+  useWhenSeen(isNewFor(useUser(), legalCase), () => markSeen(id));
+  useWholeCaseCached(legalCase);
+
+  const addProcedure: Action = {
+    label: 'Add procedure',
+    icon: 'add',
+    onPress: () => navigation.navigate('ProcedureForm', { caseId: id }),
+  };
+  const addDocument: Action = { label: 'Add document', icon: 'attach', onPress: () => attach() };
+  const mainActions: Partial<Record<CaseSection, Action>> = { procedures: addProcedure, documents: addDocument };
+
+  return (
+    <DropArea disabled={closed} onDrop={(dropped) => attach(dropped).then(() => onSection('documents'))}>
+      <Screen
+        title={legalCase.title}
+        subtitle={dotted(number, useAtDesk() && opposingParty && `against ${isolated(opposingParty)}`)}
+        badge={<StatusPill status={legalCase.status} />}
+        place={place}
+        action={!closed && mainActions[section]}
+        menu={[actions.edit, actions.assign, ...actions.moves, ...actions.records]}
+        toolbar={<SectionTabs current={section} unreadMessages={legalCase.unreadMessages} onChange={onSection} />}
+      >
+        {section === 'summary' && <SummarySection legalCase={legalCase} actions={actions} />}
+        {section === 'procedures' && <ProceduresSection legalCase={legalCase} focusId={focus} />}
+        {section === 'documents' && <DocumentsSection legalCase={legalCase} />}
+        {section === 'messages' && <MessagesSection legalCase={legalCase} focusId={focus} />}
+      </Screen>
+    </DropArea>
+  );
+}
