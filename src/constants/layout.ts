@@ -9,5 +9,5 @@ export const FLOATING_CLEARANCE = 112;
 
 export const MOTION_MS = 180;
 
-export const FILL: ViewStyle = { flex: 1 };
+export const FILL = { flex: 1 } as const;
 export const READABLE: ViewStyle = { width: '100%', maxWidth: 800, alignSelf: 'center' };

@@ -52,10 +52,10 @@ export function lawyerProblem(lawyer: Pick<User, 'active' | 'roles'> | null): Pr
 }
 
 /** `found` counts the lawyer's live cases, or those of them that were chosen. */
-export function handoverProblem(found: number, chosenIds?: readonly string[]): Problem | null {
+export function handoverProblem(found: number, chosenIds?: readonly string[] | null): Problem | null {
   if (found === 0) return conflict('nothing_to_hand_over', 'This lawyer holds no such live case.');
   return chosenIds && found !== new Set(chosenIds).size
-    ? conflict('stale', 'Some of these cases were closed or reassigned meanwhile, so none was moved.')
+    ? conflict('cases_changed', 'Some of these cases were closed or reassigned meanwhile, so none was moved. Choose again.')
     : null;
 }
 

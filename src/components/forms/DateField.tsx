@@ -13,7 +13,7 @@ export function wholeDate(typed: string | undefined): CalendarDate | undefined {
   return calendarDateField.safeParse(typed).data;
 }
 
-type BoxProps = Omit<DateInputProps, 'text' | 'today' | 'color' | 'scheme'> & { clearable?: boolean };
+type BoxProps = Omit<DateInputProps, 'text' | 'today' | 'color' | 'palette'> & { clearable?: boolean };
 
 export function DateBox({ clearable, ...input }: BoxProps): ReactElement {
   const { DateInput } = useApp().device;

@@ -1,11 +1,10 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useApp } from '../../stores/context';
+import type { AppScope } from '../../stores/context';
 
 /** Ties the app to its device and its sign-in for as long as it runs. */
-export function useAppLifecycle(): void {
-  const { api, device, session } = useApp();
+export function useAppLifecycle({ api, device, session }: AppScope): void {
 
   useEffect(() => {
     const { start, follow } = session.getState();

@@ -57,7 +57,8 @@ function CasesField({ lawyerId, ...props }: FieldProps & { lawyerId: string }): 
   const { value: chosen, onChange, error, disabled } = useField<string[] | null>(props);
   const cases = useCases({ lawyerId, view: 'live' });
   const counts = useCaseCounts({ lawyerId, view: 'live' }).data;
-  const options = [
+  const isListed = (caseId: string): boolean => !!cases.data?.some(({ id }) => id === caseId);
+const options = [
     { value: true, label: counts ? `All live cases (${totalOf(counts)})` : 'All live cases' },
     { value: false, label: 'Choose cases' },
   ];
@@ -79,7 +80,7 @@ function CasesField({ lawyerId, ...props }: FieldProps & { lawyerId: string }): 
                 label={title}
                 detail={dotted(number, CASE_STATUS_LABELS[status])}
                 checked={chosen.includes(id)}
-                onChange={() => onChange(toggled(chosen, id))}
+                onChange={() => onChange(toggled(chosen.filter(isListed), id))}
               />
             </Card>
           )}
