@@ -8,7 +8,7 @@ import {
 } from '@docketwell/domain';
 import type { Call } from '../../call';
 import { sql, type Sql } from '../../db/sql';
-import { unreadMessageCount } from '../messages/unread';
+import { unreadMessageTotal } from '../messages/unread';
 import { casesMatching } from './filters';
 
 export async function countCasesByStatus(call: Call, filter: CaseFilter): Promise<CaseCounts> {
@@ -24,8 +24,7 @@ export const countOfCases = (where: Sql): Sql => sql`(SELECT count(*)::int FROM 
 function overdueAndUnread(call: Call, mine: boolean): Sql {
   return sql`
     ${countOfCases(casesMatching(call, { mine, view: 'overdue' }))} AS overdue,
-    (SELECT coalesce(sum(${unreadMessageCount(call.caller)}), 0)::int FROM cases c WHERE ${casesMatching(call, { mine })})
-      AS unread_messages`;
+    ${unreadMessageTotal(call.caller, casesMatching(call, { mine }))} AS unread_messages`;
 }
 
 export function countForDepartment(call: Call): Promise<DepartmentCounts> {

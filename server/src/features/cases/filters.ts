@@ -1,7 +1,7 @@
 import { DAY_MS, QUIET_DAYS, type CaseFilter, type CaseView } from '@docketwell/domain';
 import type { Call } from '../../call';
 import { allOf, matchesSearch, sql, type Sql } from '../../db/sql';
-import { unreadMessageCount } from '../messages/unread';
+import { hasUnreadMessages } from '../messages/unread';
 import { actingAs } from '../users/standing';
 import { assignedTo, visibleCases } from './scope';
 
@@ -16,7 +16,7 @@ export const CASE_VIEW_CONDITIONS: Record<CaseView, (call: Call) => Sql> = {
   needs_lawyer: () =>
     sql`${LIVE} AND NOT EXISTS (SELECT FROM users u WHERE u.id = c.lawyer_id AND ${actingAs('u', 'lawyer')})`,
   quiet: ({ clock }) => sql`${LIVE} AND c.updated_at < ${new Date(clock().getTime() - QUIET_DAYS * DAY_MS)}`,
-  unread: ({ caller }) => sql`${unreadMessageCount(caller)} > 0`,
+  unread: ({ caller }) => hasUnreadMessages(caller),
 };
 
 function inMonth(column: Sql, month: string): Sql {

@@ -1,6 +1,6 @@
 import { hasRole, type Actor } from '@docketwell/domain';
 import { anyOf, sql, type Sql } from '../../db/sql';
-import { APPROVER_NAME } from '../users/standing';
+import { WITHOUT_APPROVER } from '../users/standing';
 
 // Everything here speaks of the request `r` and its employee `u`.
 
@@ -20,4 +20,4 @@ export function visibleLeave(actor: Actor): Sql {
   return anyOf(ownLeave(actor), routedToCaller(actor));
 }
 
-export const STRANDED: Sql = sql`r.status = 'Pending' AND ${APPROVER_NAME} IS NULL`;
+export const STRANDED: Sql = sql`r.status = 'Pending' AND ${WITHOUT_APPROVER}`;

@@ -39,15 +39,19 @@ test('a read position only moves forward, and never past the last message', asyn
 test('messages older than a person’s account are not unread, whichever of them they read', async () => {
   const { lawyer, send, read, unread } = await thread(3);
   const newcomer = await server.person(['legal_officer']);
-  const counts = async () => [await unread(newcomer), (await newcomer.get('/home')).legalDept.unreadMessages];
-  expect(await counts()).toEqual([0, 0]);
+  const counts = async () => [
+    await unread(newcomer),
+    (await newcomer.get('/home')).legalDept.unreadMessages,
+    (await newcomer.get('/cases?view=unread')).items.length,
+  ];
+  expect(await counts()).toEqual([0, 0, 0]);
 
   await send(lawyer);
-  expect(await counts()).toEqual([1, 1]);
+  expect(await counts()).toEqual([1, 1, 1]);
   await read(newcomer, 1);
-  expect(await counts()).toEqual([1, 1]);
+  expect(await counts()).toEqual([1, 1, 1]);
   await read(newcomer);
-  expect(await counts()).toEqual([0, 0]);
+  expect(await counts()).toEqual([0, 0, 0]);
 });
 
 test('a message links only a document of its own case, and the link goes with the document', async () => {

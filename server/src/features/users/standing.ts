@@ -10,11 +10,14 @@ export function actingAs(alias: string, role: Role): Sql {
   return raw(`(${alias}.active AND ${alias}.roles @> '{${role}}')`);
 }
 
-/** The name of the active manager who approves the leave of user `u`, or null. */
-export const APPROVER_NAME: Sql = sql`(
-  SELECT approver.full_name FROM users approver WHERE approver.id = u.manager_id AND ${actingAs('approver', 'manager')})`;
+const FROM_APPROVER = sql`FROM users approver WHERE approver.id = u.manager_id AND ${actingAs('approver', 'manager')}`;
 
-export const EMPLOYEE_WITHOUT_MANAGER: Sql = sql`${actingAs('u', 'employee')} AND ${APPROVER_NAME} IS NULL`;
+/** The name of the active manager who approves the leave of user `u`, or null. */
+export const APPROVER_NAME: Sql = sql`(SELECT approver.full_name ${FROM_APPROVER})`;
+
+export const WITHOUT_APPROVER: Sql = sql`NOT EXISTS (SELECT ${FROM_APPROVER})`;
+
+export const EMPLOYEE_WITHOUT_MANAGER: Sql = sql`${actingAs('u', 'employee')} AND ${WITHOUT_APPROVER}`;
 
 /** `where` speaks of the user `u`. */
 export async function idsOfUsers(db: Queries, where: Sql): Promise<string[]> {
