@@ -34,11 +34,13 @@ CREATE TABLE cases (
 CREATE INDEX cases_by_activity ON cases (updated_at, id);
 CREATE INDEX cases_by_status ON cases (status, updated_at, id);
 CREATE INDEX cases_by_lawyer ON cases (lawyer_id, updated_at, id);
+CREATE INDEX cases_live ON cases (lawyer_id, due_date) INCLUDE (id, status, type, updated_at) WHERE status <> 'Closed';
 CREATE INDEX cases_by_next_action ON cases (lawyer_id, next_action_date, id) WHERE next_action_date IS NOT NULL;
 CREATE INDEX cases_by_due_date ON cases (due_date) WHERE due_date IS NOT NULL;
 CREATE INDEX cases_by_opening ON cases (opened_on);
 CREATE INDEX cases_by_closing ON cases (closed_on) WHERE closed_on IS NOT NULL;
-CREATE INDEX cases_search ON cases USING gin (search_text gin_trgm_ops);
+-- Every write in a case adds to the pending list, which every search reads whole, so it is kept short (kB).
+CREATE INDEX cases_search ON cases USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE procedures (
   id uuid PRIMARY KEY,
@@ -70,6 +72,9 @@ CREATE TABLE key_dates (
 );
 CREATE INDEX key_dates_by_case ON key_dates (case_id, date);
 CREATE INDEX key_dates_agenda ON key_dates (date, (coalesce(time, '')), id) WHERE done_at IS NULL AND NOT shelved;
+CREATE INDEX key_dates_open_by_case ON key_dates (case_id, date) WHERE done_at IS NULL AND NOT shelved;
+CREATE INDEX key_dates_hearings ON key_dates (date, case_id)
+  WHERE done_at IS NULL AND NOT shelved AND procedure_kind = 'hearing';
 
 CREATE TABLE messages (
   id uuid PRIMARY KEY,
@@ -79,7 +84,7 @@ CREATE TABLE messages (
   body text NOT NULL,
   sent_at timestamptz(3) NOT NULL,
   idempotency_key text UNIQUE,
-  UNIQUE (case_id, position)
+  UNIQUE (case_id, position) INCLUDE (sent_at)
 );
 
 CREATE TABLE read_positions (

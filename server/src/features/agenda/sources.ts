@@ -2,6 +2,7 @@ import { hasRole, instantAt, LEGAL_ROLES, plusDays, type AgendaQuery, type Calen
 import type { Call } from '../../call';
 import { allOf, anyOf, sql, type Sql } from '../../db/sql';
 import { ownAppointments } from '../appointments/scope';
+import { LIVE } from '../cases/filters';
 import { visibleCases } from '../cases/scope';
 import { ON_AGENDA } from '../key-dates/scope';
 import { LEAVE_REQUESTS } from '../leave/presenter';
@@ -11,10 +12,13 @@ import { ownLeave } from '../leave/scope';
 
 export type Range = Pick<AgendaQuery, 'to' | 'lawyerId' | 'overdue'> & { from: CalendarDate };
 
+// An open date's case is always live. Saying so lets the planner start from a lawyer's few live cases.
+const OPEN_DATES = sql`key_dates k JOIN cases c ON c.id = k.case_id AND ${ON_AGENDA} AND ${LIVE}`;
+
 const HEARING_CLASH = sql`k.procedure_kind = 'hearing' AND EXISTS (
-  SELECT FROM (SELECT k.* FROM key_dates k WHERE ${ON_AGENDA}) other JOIN cases its_case ON its_case.id = other.case_id
+  SELECT FROM (SELECT k.*, c.lawyer_id FROM ${OPEN_DATES}) other
   WHERE other.date = k.date AND other.procedure_kind = 'hearing' AND other.case_id <> k.case_id
-    AND its_case.lawyer_id = c.lawyer_id)`;
+    AND other.lawyer_id = c.lawyer_id)`;
 
 function keyDates({ caller, today }: Call, { from, to, lawyerId, overdue = true }: Range): Sql {
   return sql`
@@ -22,9 +26,8 @@ function keyDates({ caller, today }: Call, { from, to, lawyerId, overdue = true 
       'procedureKind', k.procedure_kind, 'label', k.label, 'caseId', c.id, 'caseNumber', c.number, 'caseTitle', c.title,
       'lawyerId', c.lawyer_id, 'lawyerName', (SELECT full_name FROM users WHERE id = c.lawyer_id),
       'overdue', k.date < ${today}, 'clash', ${HEARING_CLASH}) AS facts
-    FROM key_dates k JOIN cases c ON c.id = k.case_id
+    FROM ${OPEN_DATES}
     WHERE ${allOf(
-      ON_AGENDA,
       visibleCases(caller),
       lawyerId && sql`c.lawyer_id = ${lawyerId}`,
       anyOf(sql`k.date >= ${from}`, overdue && sql`k.date < ${today}`),
