@@ -14,8 +14,10 @@ type RawRow = Record<string, unknown>;
 
 function toRecords(rows: RawRow[]): RawRow[] {
   const columns = Object.keys(rows[0] ?? {}).map((column) => [column, Utils.camelize(column)] as const);
+  // An object that gains many fields one by one becomes a hash table, which is slower to fill and to serialize.
+  const blank: RawRow = Object.fromEntries(columns.map(([, field]) => [field, null]));
   return rows.map((row) => {
-    const record: RawRow = {};
+    const record = { ...blank };
     for (const [column, field] of columns) {
       const value = row[column];
       record[field] = value instanceof Date ? value.toISOString() : value;
