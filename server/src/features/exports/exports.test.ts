@@ -13,8 +13,22 @@ const manager = await server.person(['manager']);
 const employee = await server.person(['employee'], { managerId: manager.id });
 
 const AWKWARD_TEXTS = [
-  ...['=1+1', '+44 20', '-minus', '@home', "'t Hooft", "'=quoted", "''-twice", '00412', '1e5', '3/4', 'TRUE'],
+  ...[
+    '=1+1',
+    '+44 20',
+    '-minus',
+    '@home',
+    "'t Hooft",
+    "'=quoted",
+    "''-twice",
+    '00412',
+    '1e5',
+    '3/4',
+    'TRUE',
+    '1.2E+11',
+  ],
   ...['two\nlines', 'windows\r\nlines', 'a "quote", a comma; a\ttab', 'نزاع عمالي\u200f', 'page\fbreak', '_x0041_ <&>'],
+  ...['Zoe\u0308', 'no\u00a0break', "O'Brien", 'two  spaces'],
 ];
 
 for (const text of AWKWARD_TEXTS) {

@@ -86,6 +86,28 @@ test('every problem is named by row and column, and the good rows are not saved 
   expect(await userWith('good@b.example')).toBeUndefined();
 });
 
+test('a column that the file lacks is named as the cause', async () => {
+  const { problems } = await importFile(admin, 'people', csvFile('Name,E-mail,Rolle', 'Ida,ida@g.example,employee'));
+
+  expect(problems).toEqual([{ row: 2, column: 'Roles', message: expect.stringContaining('no "Roles" column') }]);
+});
+
+test('what a spreadsheet leaves of a lost value is never saved, unless the record already says so', async () => {
+  const named = await server.person(['employee'], { fullName: 'ليلى منصور' });
+  const odd = await server.person(['employee'], { fullName: '#N/A' });
+
+  const { problems } = await importPeople([
+    `???? ?????,${named.email},,,,,,`,
+    '#REF!,ref@h.example,employee,,,,,',
+    `#N/A,${odd.email},,,,,,`,
+  ]);
+
+  expect(problems).toEqual([
+    { row: 2, column: 'Full name', message: expect.stringContaining('CSV UTF-8') },
+    { row: 3, column: 'Full name', message: expect.stringContaining('shows an error') },
+  ]);
+});
+
 test('a dry run reports what the real run does, and saves, sends and announces nothing', async () => {
   const lines = ['Dry Run,dry@c.example,lawyer,,100,USD,5,', `Renamed,${officer.email},,,,,,`];
   const traces = () => Promise.all([admin.get('/audit'), admin.get('/users'), noticesOf(officer)]);

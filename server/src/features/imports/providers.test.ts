@@ -31,6 +31,12 @@ test('providers match by name and city, whatever their case or accents', async (
   ]);
 });
 
+test('a word that belongs to the name in one row and to the city in another makes two providers', async () => {
+  await importProviders('Surgery North,clinic,York,30,08:00-16:00,');
+
+  expect(await importProviders('Surgery,clinic,North York,20,08:00-16:00,')).toMatchObject({ created: 1, updated: 0 });
+});
+
 test("the form's rules apply to each row", async () => {
   const result = await importProviders(
     'Faulty A,dentist,Oslo,3,16:00-08:00,Someday',

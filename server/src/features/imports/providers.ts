@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { parseInput, providerInput, slotFitProblem, type Provider } from '@docketwell/domain';
 import type { Call } from '../../call';
-import { searchTextOf } from '../../db/sql';
 import { audit } from '../audit/record';
-import { editProvider, lockProviderList } from '../providers/service';
+import { editProvider, lockProviderList, providerSearchText } from '../providers/service';
+import { survivingText } from '../spreadsheets/cellText';
 import { hintMedicalChange } from '../users/standing';
 import { batchesOf } from './batches';
 import { differences, isEmpty } from './differences';
@@ -19,17 +19,26 @@ async function insertProviders(call: Call, providers: (Provider & { searchText: 
   await hintMedicalChange(call, []);
 }
 
+async function providerFinder({ db }: Call): Promise<(name: string, city: string) => Provider | undefined> {
+  const survivingKey = (name: string, city: string): string =>
+    providerSearchText(survivingText(name), survivingText(city));
+  const listed = await db.Provider.findAll({ raw: true });
+  const exact = new Map(listed.map((provider) => [providerSearchText(provider.name, provider.city), provider]));
+  const surviving = new Map(listed.map((provider) => [survivingKey(provider.name, provider.city), provider]));
+  return (name, city) => exact.get(providerSearchText(name, city)) ?? surviving.get(survivingKey(name, city));
+}
+
 export async function importProviders(call: Call, report: ImportReport<'providers'>): Promise<void> {
   await lockProviderList(call);
-  const listed = await call.db.Provider.findAll({ raw: true });
-  const byNameAndCity = new Map(listed.map((provider) => [provider.searchText, provider]));
+  const findProvider = await providerFinder(call);
   const repeatOf = repeatFinder('name and city');
   const added = [];
 
   for await (const { row, values } of report.rows()) {
-    const searchText = values.name && values.city ? searchTextOf(values.name, values.city) : '';
-    if (searchText) report.reject(row, 'name', repeatOf(searchText, row));
-    const stored = byNameAndCity.get(searchText);
+    const { name = '', city = '' } = values;
+    const searchText = providerSearchText(name, city);
+    if (name && city) report.reject(row, 'name', repeatOf(searchText, row));
+    const stored = findProvider(name, city);
     // The name and city only find a provider, so "RIVERSIDE CLINIC" does not rename one.
     const wanted = stored ? { ...stored, ...values, name: stored.name, city: stored.city } : values;
     const input = await report.attempt(row, () => parseInput(providerInput, wanted));

@@ -8,6 +8,7 @@ import {
   type Problem,
 } from '@docketwell/domain';
 import { SHEETS, type Columns, type SheetValues } from '../spreadsheets/columns';
+import { damageIn } from '../spreadsheets/damage';
 import type { Sheet, SheetRow } from '../spreadsheets/readSheet';
 
 const MOST_LISTED = 200;
@@ -21,6 +22,7 @@ function firstByRow<Item extends { row: number }>(items: Item[]): Item[] {
 export class ImportReport<Kind extends ImportKind> {
   private readonly columns: Columns;
   private readonly problems = new Map<number, ImportProblem[]>();
+  private readonly valuesByRow: Map<number, object>;
   private readonly changes: ImportChange[] = [];
 
   constructor(
@@ -28,6 +30,7 @@ export class ImportReport<Kind extends ImportKind> {
     readonly sheet: Sheet<Kind>,
   ) {
     this.columns = SHEETS[kind];
+    this.valuesByRow = new Map(sheet.rows.map(({ row, values }) => [row, values]));
     for (const problem of sheet.problems) this.add(problem);
   }
 
@@ -65,11 +68,13 @@ export class ImportReport<Kind extends ImportKind> {
   }
 
   created(row: number, name: string): void {
+    this.rejectDamaged(row, this.columns);
     this.changes.push({ row, action: 'create', name, columns: [] });
   }
 
   /** With no changed field, the row counts as unchanged. */
   updated(row: number, name: string, changed: object): void {
+    this.rejectDamaged(row, changed);
     const columns = Object.entries(this.columns).flatMap(([field, { heading }]) => (field in changed ? heading : []));
     if (columns.length > 0) this.changes.push({ row, action: 'update', name, columns });
   }
@@ -91,8 +96,18 @@ export class ImportReport<Kind extends ImportKind> {
     };
   }
 
+  /** Only of text that is about to be saved, so that any text that a record already holds can be imported again. */
+  private rejectDamaged(row: number, saved: object): void {
+    for (const [field, value] of Object.entries(this.valuesByRow.get(row) ?? {})) {
+      const damage = field in saved && typeof value === 'string' && damageIn(value);
+      if (damage) this.addForField(row, field, damage);
+    }
+  }
+
   private addForField(row: number, field: string, message: string): void {
-    this.add({ row, column: this.columns[field]?.heading ?? null, message });
+    const column = this.columns[field]?.heading ?? null;
+    const missing = column && !this.sheet.fields.includes(field);
+    this.add({ row, column, message: missing ? `${message} The file has no "${column}" column.` : message });
   }
 
   /** A cell's first problem is its cause. An unreadable one would otherwise be reported as missing too. */

@@ -27,10 +27,14 @@ export function lockProviderList({ db }: Call): Promise<void> {
   return takeTurn(db, 'providers');
 }
 
-/** Name and city tell providers apart, for employees and for imports. */
+/** Name and city tell providers apart. The line break keeps "Clinic North, York" from being "Clinic, North York". */
+export function providerSearchText(name: string, city: string): string {
+  return `${searchTextOf(name)}\n${searchTextOf(city)}`;
+}
+
 async function saveProvider(call: Call, provider: ProviderRow): Promise<void> {
   enforce(slotFitProblem(provider));
-  provider.searchText = searchTextOf(provider.name, provider.city);
+  provider.searchText = providerSearchText(provider.name, provider.city);
 
   const twin = await call.db.Provider.findOne({ where: { searchText: provider.searchText } });
   if (twin && twin.id !== provider.id)

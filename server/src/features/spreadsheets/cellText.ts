@@ -9,17 +9,24 @@ export function guardFormula(text: string): string {
   return text.replace(/^'*[=+\-@]/, "'$&");
 }
 
-/** Also takes off the one apostrophe that `guardFormula` put on. */
-export function tidyText(text: string): string {
-  return text
-    .replace(BLANK_ENDS, '')
-    .replace(/\r\n?/g, '\n')
-    .replace(/^'(?='*[=+\-@])/, '');
+export function unguardFormula(text: string): string {
+  return text.replace(/^'(?='*[=+\-@])/, '');
 }
 
-/** Two texts that differ only in what a trip through a spreadsheet does to them. */
-export function sameInSheet(a: string, b: string): boolean {
-  const surviving = (text: string): string =>
-    tidyText(text.replace(LOST_IN_WORKBOOKS, '')).replace(/^'+(?=[=+\-@])/, '');
-  return a === b || surviving(a) === surviving(b);
+export function tidyText(text: string): string {
+  return text.replace(BLANK_ENDS, '').replace(/\r\n?/g, '\n').normalize();
+}
+
+export function onOneLine(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
+
+/** What is left of a text after any trip through a spreadsheet, such as a CSV export saved as a workbook. */
+export function survivingText(text: string): string {
+  return tidyText(text.replace(LOST_IN_WORKBOOKS, '')).replace(/^'+(?=[=+\-@])/, '');
+}
+
+export function sameInSheet(stored: string, read: string): boolean {
+  const fates = (): string[] => [stored, onOneLine(stored), onOneLine(survivingText(stored))];
+  return stored === read || fates().map(survivingText).includes(survivingText(read));
 }

@@ -1,4 +1,6 @@
 import { EVERY_WEEKDAY, foldText, WEEKDAY_LABELS, type CalendarDate, type Money } from '@docketwell/domain';
+import { onOneLine } from './cellText';
+import { damageIn } from './damage';
 
 export type Cell = string | number | boolean | Date;
 
@@ -28,22 +30,33 @@ function textOf(cell: Cell): string {
   if (cell instanceof Date) {
     throw new CellError('The spreadsheet turned this into a date. Format the column as Text and type it again.');
   }
-  // A spreadsheet shows 15 digits. Any beyond them are the noise of its arithmetic.
-  return String(typeof cell === 'number' ? Number(cell.toPrecision(15)) : cell);
+  if (typeof cell !== 'number') return String(cell);
+  // A spreadsheet keeps 15 digits. Further decimals are the noise of its arithmetic, and a longer number has lost its end.
+  return cell < 1e15 ? String(Number(cell.toPrecision(15))) : cell.toExponential();
 }
 
-export const text: CellType<string> = { storedAs: 'text', read: textOf, write: String };
+function numeralOf(cell: Cell): string {
+  const written = textOf(cell);
+  const damage = damageIn(written);
+  if (damage) throw new CellError(damage);
+  return written;
+}
+
+/** People break a name or a title only to fit it into its column. */
+export const text: CellType<string> = { storedAs: 'text', read: (cell) => onOneLine(textOf(cell)), write: String };
+
+export const paragraphs: CellType<string> = { storedAs: 'text', read: textOf, write: String };
 
 export const wholeNumber: CellType<number | string> = {
   storedAs: 'number',
-  read: (cell) => textOf(cell).replace(/[.,]00?$/, ''),
+  read: (cell) => numeralOf(cell).replace(/[.,]00?$/, ''),
   write: String,
 };
 
 export const amount: CellType<Money> = {
   storedAs: 'number',
   read(cell, { semicolons }) {
-    const written = textOf(cell);
+    const written = numeralOf(cell);
     if (semicolons && /^[1-9]\d{0,2}\.\d{3}$/.test(written)) {
       throw new CellError(`${written} can be read two ways. Write ${written.replace('.', '')} or ${written}0.`);
     }

@@ -6,7 +6,7 @@ import {
   type ExportKind,
   type ImportKind,
 } from '@docketwell/domain';
-import { amount, choice, date, listOf, text, weekdays, wholeNumber, yesOrNo, type CellType } from './cells';
+import { amount, choice, date, listOf, paragraphs, text, weekdays, wholeNumber, yesOrNo, type CellType } from './cells';
 
 export interface Column<Value = unknown> {
   heading: string;
@@ -66,7 +66,7 @@ export const SHEETS = {
     firstHearingDate: { heading: 'First hearing', type: date, aliases: ['First hearing date'] },
     nextDate: { heading: 'Next date', type: date, aliases: ['Next action date'] },
     closedOn: { heading: 'Closed on', type: date, aliases: ['Closing date', 'Date closed'] },
-    description: { heading: 'Description', type: text },
+    description: { heading: 'Description', type: paragraphs },
   },
 
   leave: {

@@ -13,6 +13,7 @@ const LONGEST_DATE = 60;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* /;
 const TIME_OF_DAY = /(t|,? )\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]m|z|utc|[+-]\d\d:?\d\d)?$/;
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
+const DAY_COUNT = /^\d{5}([.,]\d+)?$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)$/;
 // With dashes, a short year could stand at either end: 25-11-23.
 const YEAR_LAST = /^(\d\d?)[-/.] ?(\d\d?)(?:[/.] ?|-(?=\d{4}))(\d{4}|\d\d)$/;
@@ -67,6 +68,9 @@ export function dateReader(cells: readonly Cell[], chosen?: DateOrder): (cell: C
     }
     const reading = order ? readings[order] : (dmy ?? mdy);
     if (reading) return reading;
+    if (DAY_COUNT.test(String(cell))) {
+      throw new CellError(`${String(cell)} is a number. Format the column as Date and save the file again.`);
+    }
     throw new CellError(
       order && (dmy ?? mdy)
         ? `${String(cell)} is not a date when the ${ORDER_WORDS[order]} comes first.`

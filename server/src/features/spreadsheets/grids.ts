@@ -1,9 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import {
   invalid,
+  MAX_IMPORT_ROWS,
   MAX_UNPACKED_BYTES,
   ProblemError,
   refuse,
+  TOO_MANY_ROWS,
   UNREADABLE_SHEET,
   WORKBOOK_TOO_LARGE,
 } from '@docketwell/domain';
@@ -11,7 +13,7 @@ import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import type { Cell } from './cells';
-import { tidyText } from './cellText';
+import { tidyText, unguardFormula } from './cellText';
 
 export interface Line {
   /** As the spreadsheet numbers it. */
@@ -28,6 +30,9 @@ export interface Grid {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROOM_FOR_HEADINGS = 32 * 1024;
+// Reading stops at these. The exact limit is applied once the headings, which may repeat on each page, are told apart.
+const MOST_LINES = 2 * MAX_IMPORT_ROWS;
+const LAST_ROW_OF_A_SPREADSHEET = 2 ** 20 + 1;
 
 function addLine(lines: Line[], row: number, written: (Cell | null)[]): void {
   const cells = written.map((cell) => (typeof cell === 'string' ? tidyText(cell) || null : cell));
@@ -55,12 +60,13 @@ function csvGrid(bytes: Buffer, isHeading: (cell: string) => boolean): Grid {
     newline: '\n',
     step({ data, errors }) {
       row += 1;
+      if (lines.length > MOST_LINES || row > LAST_ROW_OF_A_SPREADSHEET) refuse(TOO_MANY_ROWS);
       if (errors.length > 0) {
         refuse(
           invalid('file', `Row ${row} has a quotation mark (") out of place. Remove it, or save the file as XLSX.`),
         );
       }
-      addLine(lines, row, data);
+      addLine(lines, row, data.map(unguardFormula));
     },
   });
   return { name: '', lines, semicolons: delimiter === ';' };

@@ -11,6 +11,8 @@ export interface SheetRow<Kind extends ImportKind> {
 }
 
 export interface Sheet<Kind extends ImportKind> extends Pick<ImportResult, 'ignoredColumns' | 'ambiguousDate'> {
+  /** Those that the file has a column for. */
+  fields: string[];
   rows: SheetRow<Kind>[];
   problems: ImportProblem[];
 }
@@ -24,10 +26,11 @@ const SHIFTED =
   'This row has more cells than there are headings. Put quotation marks around text that holds a separator.';
 
 function ignoredColumnsOf({ header, columns, lines }: Table): string[] {
+  const filled = new Set(lines.flatMap(({ cells }) => cells.flatMap((cell, index) => (cell === null ? [] : index))));
   return header.cells.flatMap((heading, index) => {
     if (columns.some((column) => column.index === index)) return [];
     if (heading !== null) return String(heading);
-    return lines.some(({ cells }) => cells[index]) ? `Column ${index + 1} (no heading)` : [];
+    return filled.has(index) ? `Column ${index + 1} (no heading)` : [];
   });
 }
 
@@ -45,7 +48,13 @@ export async function readSheet<Kind extends ImportKind>({
 }: SheetSource<Kind>): Promise<Sheet<Kind>> {
   const table = await readTable(path, kind);
   const habits = habitsOf(table, dateOrder);
-  const sheet: Sheet<Kind> = { rows: [], problems: [], ignoredColumns: ignoredColumnsOf(table), ambiguousDate: null };
+  const sheet: Sheet<Kind> = {
+    fields: table.columns.map(({ field }) => field),
+    rows: [],
+    problems: [],
+    ignoredColumns: ignoredColumnsOf(table),
+    ambiguousDate: null,
+  };
 
   for (const { row, cells } of table.lines) {
     if (cells.slice(table.header.cells.length).some((cell) => cell !== null)) {
