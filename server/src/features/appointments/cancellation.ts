@@ -50,7 +50,7 @@ export async function cancelAppointment(call: Call, id: string): Promise<Appoint
 
 export function cancelUpcomingAppointments(
   call: Call,
-  of: { userId: string } | { providerId: string },
+  of: { userId: string[] } | { providerId: string },
 ): Promise<number> {
   return cancelBooked(call, { ...of, start: { [Op.gt]: call.clock() } });
 }

@@ -148,6 +148,6 @@ export function signInLocked(services: Services): Sql {
 }
 
 /** Lifts a lock or a pause, and voids any code. */
-export async function resetSignIn({ db }: Services, userId: string): Promise<void> {
+export async function resetSignIn({ db }: Services, userId: string | string[]): Promise<void> {
   await db.SignInGate.destroy({ where: { userId } });
 }

@@ -72,9 +72,9 @@ export async function endSession(runtime: Runtime, token: string): Promise<void>
   if (place) await dropSession(runtime, place.id);
 }
 
-export async function endSessionsOf({ db, live }: Runtime, userId: string): Promise<void> {
-  await db.Session.destroy({ where: { userId } });
-  live.disconnect(userId);
+export async function endSessionsOf({ db, live }: Runtime, userIds: string[]): Promise<void> {
+  await db.Session.destroy({ where: { userId: userIds } });
+  for (const userId of userIds) live.disconnect(userId);
 }
 
 export async function dropExpiredSessions({ db, clock }: Services): Promise<void> {

@@ -154,13 +154,15 @@ test('a new manager takes over pending leave, and the employee is told', async (
   });
 });
 
-test('a deactivation ends access and cancels pending leave', async () => {
-  const { employee, manager } = await employeeWithPendingLeave();
+test('each deactivation ends access and cancels pending leave', async () => {
+  const leavers = [await employeeWithPendingLeave(), await employeeWithPendingLeave()];
 
-  await importPeople([`,${employee.email},,,,,,no`]);
+  await importPeople(leavers.map(({ employee }) => `,${employee.email},,,,,,no`));
 
-  expect((await employee.raw.get('/me')).status).toBe(401);
-  expect((await manager.get('/approvals')).items).toEqual([]);
+  for (const { employee, manager } of leavers) {
+    expect((await employee.raw.get('/me')).status).toBe(401);
+    expect((await manager.get('/approvals')).items).toEqual([]);
+  }
 });
 
 test('officers are told of each legal role that an import gives', async () => {

@@ -51,7 +51,7 @@ export function announceNewUsers(call: Call, users: readonly Account[]): Promise
 }
 
 async function followEmailChange(call: Call, before: Account, after: Account): Promise<void> {
-  await endSessionsOf(call, after.id);
+  await endSessionsOf(call, [after.id]);
   await resetSignIn(call, after.id);
   await notify(call, [{ userId: after.id, kind: 'email_changed' }]);
   await addJobs(call.db, 'send_mail', [
@@ -63,11 +63,13 @@ async function followEmailChange(call: Call, before: Account, after: Account): P
   ]);
 }
 
-async function followDeactivation(call: Call, userId: string): Promise<void> {
-  await endSessionsOf(call, userId);
-  await resetSignIn(call, userId);
-  await cancelUpcomingAppointments(call, { userId });
-  await cancelPendingLeave(call, userId);
+async function followDeactivations(call: Call, changes: readonly AccountChange[]): Promise<void> {
+  const userIds = changes.flatMap(({ before, after }) => (before.active && !after.active ? after.id : []));
+  if (userIds.length === 0) return;
+  await endSessionsOf(call, userIds);
+  await resetSignIn(call, userIds);
+  await cancelUpcomingAppointments(call, { userId: userIds });
+  await cancelPendingLeave(call, userIds);
 }
 
 async function followManagerChanges(call: Call, changes: readonly AccountChange[]): Promise<void> {
@@ -101,8 +103,8 @@ async function followManagerChanges(call: Call, changes: readonly AccountChange[
 export async function followUserChanges(call: Call, changes: readonly AccountChange[]): Promise<void> {
   for (const { before, after } of changes) {
     if (after.email !== before.email) await followEmailChange(call, before, after);
-    if (before.active && !after.active) await followDeactivation(call, after.id);
   }
+  await followDeactivations(call, changes);
   await followManagerChanges(call, changes);
   await announceLegalAccess(call, changes);
   const concerned = changes.flatMap(({ before, after }) => [after.id, before.managerId, after.managerId]);
