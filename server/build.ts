@@ -8,6 +8,7 @@ await build({
     'src/features/documents/containerReader.ts',
     'src/features/search/textReader.ts',
     'src/features/imports/sheetReader.ts',
+    'src/features/spreadsheets/workbookWriter.ts',
   ],
   entryNames: '[name]',
   outdir: 'dist',

@@ -13,18 +13,19 @@ export interface Order<Input> {
 }
 
 /**
- * Parses an untrusted file in a process that holds no setting or secret. Resolves with null when it passes a limit.
+ * Does untrusted or long work in a process that holds no setting or secret. Resolves with null when it passes a limit.
  * The entry calls `serveIsolated` and is listed in build.ts. Named without an extension, as in
  * `new URL('reader', import.meta.url)`, it is found beside the source and beside the bundle alike.
  */
 export async function runIsolated<Input, Output>(entry: URL, order: Order<Input>): Promise<Output | null> {
   let output: Output | null = null;
-  const child = fork(entry, [JSON.stringify(order)], {
+  const child = fork(entry, {
     env: {},
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
   child.on('message', (message) => (output = message as Output));
+  child.send(order);
 
   await once(child, 'close');
   if (child.signalCode === 'SIGKILL') return null;

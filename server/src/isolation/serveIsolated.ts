@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import type { Order } from './runIsolated';
 
@@ -10,7 +11,7 @@ const WATCHDOG = `
 
 /** The other side of `runIsolated`: does the work within the limits, answers, and ends the process. */
 export async function serveIsolated<Input>(work: (input: Input) => Promise<object>): Promise<void> {
-  const { input, limits } = JSON.parse(String(process.argv[2])) as Order<Input>;
+  const [{ input, limits }] = (await once(process, 'message')) as [Order<Input>];
   new Worker(WATCHDOG, { eval: true, workerData: limits, execArgv: [] });
   process.send?.(await work(input), () => process.exit());
 }
