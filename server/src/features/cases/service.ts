@@ -79,7 +79,7 @@ export async function editCase(call: Call, id: string, { version, lawyerId, ...f
   return readCase(call, id);
 }
 
-export async function moveCase(call: Call, id: string, status: CaseStatus): Promise<Case> {
+export async function moveCase(call: Call, id: string, status: CaseStatus, on = call.today): Promise<Case> {
   await call.db.transaction(async () => {
     const legalCase = await lockCase(call, id);
     enforce(statusMoveProblem(legalCase.status, status));
@@ -87,7 +87,7 @@ export async function moveCase(call: Call, id: string, status: CaseStatus): Prom
     const closing = status === 'Closed';
     await call.db.KeyDate.update({ shelved: closing }, { where: { caseId: id, shelved: !closing } });
     await auditCase(call, legalCase, { action: 'status', ...changeOf(legalCase, { status }) });
-    const changes = { ...(await datesOfCase(call, id)), status, closedOn: closing ? call.today : null };
+    const changes = { ...(await datesOfCase(call, id)), status, closedOn: closing ? on : null };
     await recordActivity(call, legalCase, changes, { kind: 'case_status', detail: status });
   });
   return readCase(call, id);

@@ -1,4 +1,5 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
+import { queuedMail } from '../../../../dev/testing/queuedMail';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { csvFile, importFile, placesOf, xlsxFile } from '../spreadsheets/testing/sheets';
 
@@ -65,7 +66,7 @@ test('a row imported before is unchanged, in any format and even after the case 
 test('two cases may share a title, but not a court reference', async () => {
   const holder = await officer.post('/cases', { title: 'Holder', courtRef: 'Adm-9' });
 
-  const { problems } = await importCases(['Title,Court reference', 'Debt,ADM-9', 'Debt,D-1', 'Debt,d-1']);
+  const { problems } = await importCases(['Title,Court reference', 'Debt,ADM-9', 'Debt,D-1', 'Loan,d-1']);
 
   expect(problems).toEqual([
     { row: 2, column: 'Court reference', message: expect.stringContaining(holder.number) },
@@ -75,6 +76,12 @@ test('two cases may share a title, but not a court reference', async () => {
     created: 2,
     problems: [],
   });
+});
+
+test('two equal rows in one file are asked about, since they may be one case or two', async () => {
+  const { problems } = await importCases(['Title,Type', 'Unpaid invoice,civil', 'UNPAID INVOICE,Civil']);
+
+  expect(problems).toEqual([{ row: 3, column: 'Title', message: expect.stringContaining('Row 2 has the same') }]);
 });
 
 test('two identical imports at once create a case once, and a dry run uses up no number', async () => {
@@ -102,16 +109,44 @@ test('a row with a case number updates that case, once, and with its history', a
       opposingParty: 'Kept Ltd',
       status: 'Assigned',
       dueDate: '2027-06-15',
-      version: 2,
       lawyerSeenAt: expect.any(String),
     },
   ]);
   expect((await historyOf(stored)).map(({ entity, action }) => `${entity} ${action}`)).toEqual([
-    'key_date create',
     'case assign',
+    'key_date create',
     'case update',
     'case create',
   ]);
+});
+
+test('cases that move to a lawyer together bring one mail and one hint, and older forms are stale', async () => {
+  const successor = await server.person(['lawyer']);
+  const cases = await Promise.all([1, 2, 3].map(() => officer.post('/cases', { title: 'Moved', lawyerId: lawyer.id })));
+  const hint = vi.spyOn(server.runtime.live, 'hint');
+
+  await importCases([
+    'Case number,Lawyer,Next date',
+    ...cases.map(({ number }) => `${number},${successor.email},2027-09-01`),
+  ]);
+
+  expect(hint.mock.calls).toEqual([[expect.arrayContaining([lawyer.id, successor.id]), { topic: 'legal' }]]);
+  expect((await queuedMail(server, successor.email, /assigned/)).subject).toBe('3 cases were assigned to you');
+  const [{ id, version }] = cases;
+  expect((await lawyer.raw.get(`/cases/${id}`)).status).toBe(404);
+  expect((await officer.raw.patch(`/cases/${id}`, { version, lawyerId: lawyer.id })).body.code).toBe('stale');
+});
+
+test('a row closes a case on the date that it gives, which then stands', async () => {
+  await importCases(['Title,Opened', 'Settled,2021-01-15']);
+  const [{ id, number }] = await casesTitled('settled');
+  const closing = (status, date) => importCases(['Case number,Status,Closed on', `${number},${status},${date}`]);
+
+  expect(await closing('Closed', '2022-08-19')).toMatchObject({ updated: 1, problems: [] });
+
+  expect((await officer.get('/cases?closedIn=2022-08')).items).toMatchObject([{ id }]);
+  expect(await closing('Closed', '2022-08-19')).toMatchObject({ unchanged: 1, problems: [] });
+  expect(placesOf(await closing('Closed', '2022-09-19'))).toEqual(['2 Closed on']);
 });
 
 test('a changed next date moves the one that was imported', async () => {
@@ -135,7 +170,7 @@ test('an update obeys the status moves, and a Closed case changes only if the ro
     `${closed.number},Revived,,`,
     'C-1999-0001,,,',
   ]);
-  expect(placesOf(refused)).toEqual(['2 Opened', '2 Status', '3 null', '4 Case number']);
+  expect(placesOf(refused)).toEqual(['2 Status', '2 Opened', '3 Case number', '4 Case number']);
 
   await importCases([header, `${closed.number},Revived,In progress,`]);
   expect(await casesTitled('revived')).toMatchObject([{ status: 'InProgress' }]);

@@ -13,6 +13,8 @@ export const importRoutes: Route[] = [
   route('POST /imports/:kind', IMPORTERS, (call, input) => {
     const kind = permittedKind(call, input, IMPORT_ROLES);
     return withUpload(call.files, input, LIMIT, async ({ path }) => {
+      // Saving a long file can outlast the limit on a silent connection.
+      input.res.setTimeout(0);
       const options = input.body(importOptions);
       const sheet = await readUpload({ path, kind, dateOrder: options.dateOrder });
       // A transfer can take minutes, and what counts is the caller's access once the file is read.

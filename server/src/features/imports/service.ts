@@ -2,6 +2,7 @@ import type { ImportKind, ImportOptions, ImportResult } from '@docketwell/domain
 import type { Call } from '../../call';
 import type { Sheet } from '../spreadsheets/readSheet';
 import { importCases } from './cases';
+import { withHintsGathered } from './hints';
 import { importPeople } from './people';
 import { importProviders } from './providers';
 import { ImportReport } from './report';
@@ -30,7 +31,7 @@ export async function runImport<Kind extends ImportKind>(
   const report = new ImportReport(kind, sheet);
   try {
     await call.db.transaction(async () => {
-      await IMPORTERS[kind](call, report, options);
+      await withHintsGathered(call, (gathering) => IMPORTERS[kind](gathering, report, options));
       if (options.dryRun || report.hasProblems) throw new RollBack();
     });
   } catch (error) {

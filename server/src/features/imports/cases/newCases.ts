@@ -10,6 +10,8 @@ import {
 } from '@docketwell/domain';
 import { sql } from '../../../db/sql';
 import type { SheetRow } from '../../spreadsheets/readSheet';
+import { repeatFinder } from '../repeats';
+import { closingProblem } from './closing';
 import type { CaseImport } from './context';
 
 export interface NewCase {
@@ -21,9 +23,9 @@ export interface NewCase {
 
 /** The same for the same values, whatever the file's format, column order or way of writing dates. It is stored. */
 function fingerprintOf({ values: { lawyerEmail, lawyerName, ...values } }: SheetRow<'cases'>): string {
-  const content = { ...values, lawyer: foldText(lawyerEmail ?? lawyerName ?? '') };
+  const content = { ...values, lawyer: lawyerEmail ?? lawyerName };
   return createHash('sha256')
-    .update(JSON.stringify(content, Object.keys(content).sort()))
+    .update(foldText(JSON.stringify(content, Object.keys(content).sort())))
     .digest('hex');
 }
 
@@ -40,11 +42,7 @@ async function planNewCase(
     report.reject(row, 'status', { message: 'An Assigned case needs a lawyer.' });
   }
   if (openedOn > today) report.reject(row, 'openedOn', { message: 'The opening date cannot be in the future.' });
-  if (closedOn && status !== 'Closed')
-    report.reject(row, 'closedOn', { message: 'Only a Closed case has a closing date.' });
-  if (closedOn && (closedOn < openedOn || closedOn > today)) {
-    report.reject(row, 'closedOn', { message: 'The closing date must lie between the opening date and today.' });
-  }
+  report.reject(row, 'closedOn', closingProblem({ status, openedOn, closedOn }, today));
   if (!input || !report.isSound(row)) return undefined;
 
   const assignment = lawyer ? { lawyerId: lawyer.id, status: statusOnceAssigned(status) } : { status };
@@ -56,14 +54,15 @@ export async function planNewCases(context: CaseImport): Promise<NewCase[]> {
   const { call, report } = context;
   const earlier = await call.db.all<{ fingerprint: string }>(sql`SELECT fingerprint FROM imported_case_rows`);
   const imported = new Set(earlier.map(({ fingerprint }) => fingerprint));
+  const repeatOf = repeatFinder('values. Remove one row, or add something that tells the two cases apart');
 
   const added: NewCase[] = [];
   for await (const line of report.rows()) {
     if (line.values.number) continue;
     const fingerprint = fingerprintOf(line);
+    report.reject(line.row, 'title', repeatOf(fingerprint, line.row));
     const planned = !imported.has(fingerprint) && (await planNewCase(context, line));
     if (!planned) continue;
-    imported.add(fingerprint);
     added.push({ ...planned, fingerprint });
     report.created(line.row, planned.fields.title);
   }

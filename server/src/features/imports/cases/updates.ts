@@ -1,5 +1,6 @@
 import {
   caseChanges,
+  closedProblem,
   parseInput,
   statusMoveProblem,
   statusOnceAssigned,
@@ -9,16 +10,14 @@ import {
   type CaseInput,
   type CaseStatus,
 } from '@docketwell/domain';
-import type { Call } from '../../../call';
 import { sql } from '../../../db/sql';
 import { visibleCases } from '../../cases/scope';
-import { editCase, moveCase } from '../../cases/service';
 import type { SheetRow } from '../../spreadsheets/readSheet';
 import { differences, isEmpty } from '../differences';
 import { repeatFinder } from '../repeats';
+import { closingProblem } from './closing';
 import type { CaseImport } from './context';
 import { lawyerFieldOf } from './lawyers';
-import { setNextDate } from './nextDates';
 
 interface StoredCase extends CaseInput, Pick<Case, 'id' | 'number' | 'status' | 'openedOn' | 'version'> {
   closedOn: CalendarDate | null;
@@ -26,17 +25,20 @@ interface StoredCase extends CaseInput, Pick<Case, 'id' | 'number' | 'status' | 
   keyDates: CalendarDate[];
 }
 
-interface CaseUpdate {
+export interface CaseUpdate {
+  stored: StoredCase;
   edit?: CaseChanges;
+  lawyerId?: string;
   nextDate?: CalendarDate;
   status?: CaseStatus;
+  closedOn?: CalendarDate;
 }
 
 const NO_SUCH_CASE = {
   message:
     'No case has this number. For a new case leave it blank, and put a number of your own under "Court reference".',
 };
-const FIXED_DATE = { message: 'This date cannot be changed once the case exists.' };
+const FIXED_OPENING = { message: 'The opening date cannot be changed once the case exists.' };
 
 async function lockNumberedCases({ call, report }: CaseImport): Promise<Map<string, StoredCase>> {
   const numbers = report.sheet.rows.flatMap(({ values }) => values.number?.toUpperCase() ?? []);
@@ -48,62 +50,60 @@ async function lockNumberedCases({ call, report }: CaseImport): Promise<Map<stri
   return new Map(cases.map((stored) => [stored.number, stored]));
 }
 
-/** A Closed case is read-only, so reopening comes before the other changes and closing after them. */
-async function saveUpdate(
-  call: Call,
-  { id, status: was }: StoredCase,
-  { edit, nextDate, status }: CaseUpdate,
-): Promise<void> {
-  if (status && was === 'Closed') await moveCase(call, id, status);
-  if (edit) await editCase(call, id, edit);
-  // An import flags nothing New.
-  if (edit?.lawyerId) await call.db.Case.update({ lawyerSeenAt: call.clock() }, { where: { id } });
-  if (nextDate) await setNextDate(call, id, nextDate);
-  if (status && was !== 'Closed') await moveCase(call, id, status);
-}
-
-async function updateCase(context: CaseImport, stored: StoredCase, { row, values }: SheetRow<'cases'>): Promise<void> {
+async function planUpdate(
+  context: CaseImport,
+  stored: StoredCase,
+  { row, values }: SheetRow<'cases'>,
+): Promise<CaseUpdate> {
   const { call, report, lawyers, claimCourtRef } = context;
   const { number, lawyerEmail, lawyerName, status, nextDate, openedOn, closedOn, ...fields } = differences(
     stored,
     values,
   );
-  if (openedOn) report.reject(row, 'openedOn', FIXED_DATE);
-  if (closedOn) report.reject(row, 'closedOn', FIXED_DATE);
-  if (fields.courtRef) report.reject(row, 'courtRef', claimCourtRef(fields.courtRef, row, stored.number));
-
-  const update: CaseUpdate = {};
   const lawyer = await report.attempt(row, () => lawyers.replacing(stored.lawyerId, values));
-  if (lawyer || !isEmpty(fields)) {
-    const edit = { ...fields, lawyerId: lawyer?.id, version: stored.version };
-    update.edit = await report.attempt(row, () => parseInput(caseChanges, edit));
+
+  const update: Omit<CaseUpdate, 'stored'> = {};
+  if (lawyer) update.lawyerId = lawyer.id;
+  if (!isEmpty(fields)) {
+    update.edit = await report.attempt(row, () => parseInput(caseChanges, { ...fields, version: stored.version }));
   }
-  if (nextDate && nextDate !== fields.firstHearingDate && !stored.keyDates.includes(nextDate))
+  if (nextDate && nextDate !== fields.firstHearingDate && !stored.keyDates.includes(nextDate)) {
     update.nextDate = nextDate;
+  }
 
   // "Open" beside a lawyer means Assigned, so a row that gave an Open case its lawyer can be imported again.
   const withLawyer = (given: CaseStatus): CaseStatus => (lawyer || stored.lawyerId ? statusOnceAssigned(given) : given);
   if (status && withLawyer(status) !== withLawyer(stored.status)) {
     update.status = status;
     report.reject(row, 'status', statusMoveProblem(withLawyer(stored.status), status));
+  } else if (!isEmpty(update)) {
+    report.reject(row, 'number', closedProblem(stored));
   }
 
-  if (report.isSound(row)) await report.attempt(row, () => saveUpdate(call, stored, update));
+  if (fields.courtRef) report.reject(row, 'courtRef', claimCourtRef(fields.courtRef, row, stored.number));
+  if (openedOn) report.reject(row, 'openedOn', FIXED_OPENING);
+  const closing = { status: status ?? stored.status, openedOn: stored.openedOn, closedOn: values.closedOn };
+  report.reject(row, 'closedOn', closingProblem(closing, call.today));
+  if (closedOn && !update.status) report.reject(row, 'closedOn', closedProblem(stored));
+  if (closedOn) update.closedOn = closedOn;
+
   const changed = { ...fields, ...update, ...(lawyer && { [lawyerFieldOf(values)]: lawyer }) };
   report.updated(row, `${stored.number} ${stored.title}`, changed);
+  return { ...update, stored };
 }
 
-/** Rows with a case number go through the same services as the case screens. */
-export async function updateCases(context: CaseImport): Promise<void> {
+export async function planUpdates(context: CaseImport): Promise<CaseUpdate[]> {
   const { report } = context;
   const byNumber = await lockNumberedCases(context);
   const repeatOf = repeatFinder('case number');
 
+  const updates: CaseUpdate[] = [];
   for await (const line of report.rows()) {
     const number = line.values.number?.toUpperCase();
     if (!number) continue;
     const stored = byNumber.get(number);
     report.reject(line.row, 'number', stored ? repeatOf(number, line.row) : NO_SUCH_CASE);
-    if (stored) await updateCase(context, stored, line);
+    if (stored) updates.push(await planUpdate(context, stored, line));
   }
+  return updates;
 }
