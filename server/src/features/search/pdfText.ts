@@ -3,7 +3,8 @@ import { holdsRightToLeft, mendLigatures } from './ligatures';
 import type { PageText } from './passages';
 import { inReadingOrder } from './readingOrder';
 
-// pdf.js cannot list a page's glyphs without this, and Node 20 lacks it. Only the isolated reader loads this file.
+// pdf.js cannot list a page's glyphs without this, and Node 20 lacks it.
+// eslint-disable-next-line no-extend-native -- Only the isolated reader loads this file.
 Object.defineProperty(ArrayBuffer.prototype, 'transferToFixedLength', {
   value(this: ArrayBuffer, length: number): ArrayBuffer {
     return this.slice(0, length);
