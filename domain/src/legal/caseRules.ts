@@ -55,7 +55,10 @@ export function lawyerProblem(lawyer: Pick<User, 'active' | 'roles'> | null): Pr
 export function handoverProblem(found: number, chosenIds?: readonly string[] | null): Problem | null {
   if (found === 0) return conflict('nothing_to_hand_over', 'This lawyer holds no such live case.');
   return chosenIds && found !== new Set(chosenIds).size
-    ? conflict('cases_changed', 'Some of these cases were closed or reassigned meanwhile, so none was moved. Choose again.')
+    ? conflict(
+        'cases_changed',
+        'Some of these cases were closed or reassigned meanwhile, so none was moved. Choose again.',
+      )
     : null;
 }
 
