@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     projects: [
+      { test: { name: 'bundles', include: ['scripts/*.test.ts'] } },
       { extends: true, test: { name: 'source', include: ['{domain,server/src,dev}/**/*.test.ts'] } },
       {
         extends: true,

@@ -75,6 +75,7 @@ export const BRAND = {
 /** What stands on the teal or on the gradient is drawn with this palette, in either scheme. */
 export const ON_BRAND: Palette = {
   ...PALETTES.dark,
+  tints: PALETTES.light.tints,
   card: 'rgba(255, 255, 255, 0.12)',
   field: 'rgba(255, 255, 255, 0.16)',
   line: 'rgba(255, 255, 255, 0.32)',

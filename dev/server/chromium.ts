@@ -1,0 +1,12 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function chromiumPath(): string {
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const found =
+    process.env.CHROMIUM_PATH ?? NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
+  if (!found) throw new Error('Chromium was not found: put it on PATH, or set CHROMIUM_PATH.');
+  return found;
+}
