@@ -7,7 +7,6 @@ import path from 'node:path';
 import { createFiles } from '.';
 import { File, root } from '../testing/expoFileSystem';
 
-jest.mock('expo-crypto', () => jest.requireActual('../testing/expoCrypto'));
 jest.mock('expo-file-system', () => jest.requireActual('../testing/expoFileSystem'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

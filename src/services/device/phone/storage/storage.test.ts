@@ -3,7 +3,6 @@ import * as SecureStore from 'expo-secure-store';
 import { createStorage } from '.';
 
 const mockKeychain = new Map();
-jest.mock('expo-crypto', () => jest.requireActual('../testing/expoCrypto'));
 jest.mock('expo-secure-store', () => ({
   getItemAsync: jest.fn(async (name) => mockKeychain.get(name) ?? null),
   setItemAsync: async (name, value) => mockKeychain.set(name, value),
