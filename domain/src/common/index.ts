@@ -2,6 +2,7 @@ export * from './calendar';
 export * from './dateText';
 export * from './fields';
 export * from './hints';
+export * from './oneAtATime';
 export * from './paging';
 export * from './problem';
 export * from './text';

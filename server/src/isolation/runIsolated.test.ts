@@ -33,3 +33,11 @@ test('work that takes too much memory is stopped, also outside the heap', async 
 test('work that fails is an error, not an empty answer', async () => {
   await expect(run('throw new Error()')).rejects.toThrow('ended with 1');
 });
+
+test('runs of one kind take turns', async () => {
+  const work =
+    'const start = Date.now(); await new Promise((done) => setTimeout(done, 500)); return { start, end: Date.now() }';
+  const runs = await Promise.all([run(work), run(work)]);
+  const [first, second] = runs.sort((one, other) => one.start - other.start);
+  expect(second.start).toBeGreaterThanOrEqual(first.end);
+});

@@ -1,5 +1,5 @@
+import { oneAtATime } from '@docketwell/domain';
 import type { TextStore } from '../../../types/device';
-import { oneAtATime } from './oneAtATime';
 
 interface Ledger {
   /** Each row's length, in the order written. */

@@ -1,9 +1,8 @@
-import type { Reminder } from '@docketwell/domain';
+import { oneAtATime, type Reminder } from '@docketwell/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { ReminderPermission, Reminders } from '../../../types/device';
-import { oneAtATime } from '../common/oneAtATime';
 
 const CHANNEL_ID = 'reminders';
 const ASKED_KEY = 'askedForReminders';

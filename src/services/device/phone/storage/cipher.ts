@@ -1,3 +1,4 @@
+import { oneAtATime } from '@docketwell/domain';
 import {
   aesDecryptAsync,
   aesEncryptAsync,
@@ -6,7 +7,6 @@ import {
   CryptoDigestAlgorithm,
   digestStringAsync,
 } from 'expo-crypto';
-import { oneAtATime } from '../../common/oneAtATime';
 import type { Secrets } from './secrets';
 
 // Twelve bytes, in base64.

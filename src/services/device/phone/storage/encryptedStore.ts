@@ -1,5 +1,5 @@
+import { oneAtATime } from '@docketwell/domain';
 import type { TextStore } from '../../../../types/device';
-import { oneAtATime } from '../../common/oneAtATime';
 import type { Cipher } from './cipher';
 
 type Entry = [key: string, value: string];

@@ -1,6 +1,6 @@
+import { oneAtATime } from '@docketwell/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
-import { oneAtATime } from '../../common/oneAtATime';
 
 const SECRET_NAMES = ['tokens', 'user', 'storageKey'] as const;
 const LAUNCHED_KEY = 'launched';
