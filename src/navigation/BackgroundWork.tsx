@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useCasesCachedAhead } from '../hooks/background/useCasesCachedAhead';
 import { useFreshUser } from '../hooks/background/useFreshUser';
 import { useLiveUpdates } from '../hooks/background/useLiveUpdates';
+import { useOtherTabs } from '../hooks/background/useOtherTabs';
 import { useScheduledReminders } from '../hooks/background/useScheduledReminders';
 import { useTickingClock } from '../hooks/background/useTickingClock';
 import { useUploadDraining } from '../hooks/background/useUploadDraining';
@@ -18,6 +19,7 @@ export function BackgroundWork(): null {
   useFreshUser();
   useLiveUpdates();
   useUploadDraining();
+  useOtherTabs();
   useScheduledReminders();
   useCasesCachedAhead();
   return null;

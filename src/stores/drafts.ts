@@ -1,5 +1,5 @@
 import type { DocumentLink } from '@docketwell/domain';
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, type Mutate, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { TextStore } from '../types/device';
 
@@ -10,11 +10,13 @@ export interface MessageDraft {
   idempotencyKey: string;
 }
 
-export interface Drafts {
+interface Drafts {
   byCase: Partial<Record<string, MessageDraft>>;
 }
 
-export function createDrafts(userId: string, vault: TextStore): StoreApi<Drafts> {
+export type DraftStore = Mutate<StoreApi<Drafts>, [['zustand/persist', unknown]]>;
+
+export function createDrafts(userId: string, vault: TextStore): DraftStore {
   return createStore<Drafts>()(
     persist(() => ({ byCase: {} }), { name: `drafts:${userId}`, storage: createJSONStorage(() => vault) }),
   );

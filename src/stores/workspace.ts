@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { createReadCache, type ReadCache } from '../services/cache/readCache';
 import type { Api, SessionUser } from '../types/api';
 import type { Device } from '../types/device';
-import { createDrafts, type Drafts } from './drafts';
+import { createDrafts, type DraftStore } from './drafts';
 import { createUploadQueue, type UploadQueue } from './uploadQueue';
 
 /** Everything that belongs to one sign-in. The next gets a new one, so nothing passes from one person to another. */
@@ -14,13 +14,13 @@ export interface Workspace {
   clock: StoreApi<{ deviceNow: number }>;
   cache: ReadCache;
   uploads: StoreApi<UploadQueue>;
-  drafts: StoreApi<Drafts>;
+  drafts: DraftStore;
 }
 
 let lastId = 0;
 
 export function openWorkspace(user: SessionUser, api: Api, device: Device): Workspace {
-  const cache = createReadCache(user.id, api, device.cache);
+  const cache = createReadCache(user.id, device.cache);
   return {
     id: ++lastId,
     user: createStore(() => user),

@@ -15,7 +15,7 @@ export function isPassing({ status }: Problem): boolean {
   return status === 0 || status >= 500;
 }
 
-/** The record is gone, or no longer the user's to see. */
-export function isDenied({ status }: Problem): boolean {
-  return status === 403 || status === 404;
+/** The record is gone, or no longer the user's to see. A proxy that answers in the server's place cannot say so. */
+export function isDenied({ status, code }: Problem): boolean {
+  return (status === 403 || status === 404) && code !== 'server';
 }

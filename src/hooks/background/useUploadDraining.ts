@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
-import { useApp, useWorkspace } from '../../stores/context';
+import { useWorkspace } from '../../stores/context';
 import { useInForeground, useOnline } from '../useOnline';
 
 /** A server that comes back makes no sound, unlike a network that does. */
 const TRY_AGAIN_MS = 30_000;
 
 export function useUploadDraining(): void {
-  const { tabs } = useApp().device;
-  const { drain, reload } = useWorkspace().uploads.getState();
+  const { drain } = useWorkspace().uploads.getState();
   const [online, inForeground] = [useOnline(), useInForeground()];
 
   useEffect(() => {
@@ -15,6 +14,4 @@ export function useUploadDraining(): void {
     drain();
     return () => clearInterval(timer);
   }, [drain, online, inForeground]);
-
-  useEffect(() => tabs?.onVaultChange(() => void reload()), [tabs, reload]);
 }

@@ -32,7 +32,7 @@ export function useMessageDraft(caseId: string): Composing {
   const writes = useMessageWrites();
   const draft = useStore(drafts, ({ byCase }) => byCase[caseId]) ?? BLANK;
   const store = (next: MessageDraft | undefined): void =>
-    drafts.setState(({ byCase }) => ({ byCase: { ...byCase, [caseId]: next } }));
+    void drafts.setState(({ byCase }) => ({ byCase: { ...byCase, [caseId]: next } }));
 
   return {
     draft,

@@ -1,7 +1,6 @@
-import { DAY_MS, MAX_CACHED_CASES, type Hint } from '@docketwell/domain';
+import { DAY_MS, type Hint } from '@docketwell/domain';
 import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/query-persist-client-core';
 import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
-import type { Api } from '../../types/api';
 import type { TextStore } from '../../types/device';
 import { isDenied, problemOf } from '../../utils/problems';
 import { caseIdsOf } from './caseIds';
@@ -17,8 +16,10 @@ export interface ReadCache {
   client: QueryClient;
   /** Reads again what is on screen, and marks the rest to be read when next shown. */
   outdate(hint: Hint): Promise<void>;
-  /** Drops expired reads, and every read that tells of a case which the server no longer grants. */
-  purge(): Promise<void>;
+  /** Drops expired reads, and gives the cases that the others tell of. */
+  caseIds(): Promise<string[]>;
+  /** Drops every read that tells of one of these cases. */
+  forgetCases(ids: ReadonlySet<string>): Promise<void>;
   /** Forgets what is in memory, and saves nothing more. */
   close(): void;
 }
@@ -32,7 +33,7 @@ function serialize(query: PersistedQuery): string {
   return JSON.stringify({ ...query, state: { ...query.state, data } });
 }
 
-export function createReadCache(userId: string, api: Api, store: TextStore): ReadCache {
+export function createReadCache(userId: string, store: TextStore): ReadCache {
   let closed = false;
   const persister = experimental_createQueryPersister({
     storage: { ...store, setItem: (key, value) => closed || store.setItem(key, value) },
@@ -40,6 +41,8 @@ export function createReadCache(userId: string, api: Api, store: TextStore): Rea
     buster: FORMAT,
     maxAge: MAX_AGE_MS,
     serialize,
+    // By default a read that no screen shows, such as a case cached ahead, would stay as it was saved.
+    refetchOnRestore: 'always',
   });
 
   const client = new QueryClient({
@@ -57,26 +60,27 @@ export function createReadCache(userId: string, api: Api, store: TextStore): Rea
     }),
   });
 
+  const outdate = (hint: Hint): Promise<void> =>
+    client.invalidateQueries({ predicate: ({ queryKey }) => isOutdatedBy(hint, queryKey) });
+
+  const savedReads = async (): Promise<(PersistedQuery & { key: string })[]> =>
+    (await store.entries()).map(([key, text]) => ({ key, ...(JSON.parse(text) as PersistedQuery) }));
+
   return {
     client,
+    outdate,
 
-    outdate: (hint) => client.invalidateQueries({ predicate: ({ queryKey }) => isOutdatedBy(hint, queryKey) }),
-
-    async purge() {
+    async caseIds() {
       await persister.persisterGc();
-      const saved = (await store.entries()).map(([key, text]) => ({ key, ...(JSON.parse(text) as PersistedQuery) }));
-      const cached = [...new Set([...saved, ...client.getQueryCache().getAll()].flatMap(caseIdsOf))];
+      return [...(await savedReads()), ...client.getQueryCache().getAll()].flatMap(caseIdsOf);
+    },
 
-      const lost = new Set(cached);
-      for (let start = 0; start < cached.length; start += MAX_CACHED_CASES) {
-        const { caseIds } = await api.cases.granted(cached.slice(start, start + MAX_CACHED_CASES));
-        caseIds.forEach((id) => lost.delete(id));
-      }
-
-      const tellsOfLostCase = (query: Parameters<typeof caseIdsOf>[0]): boolean =>
-        caseIdsOf(query).some((id) => lost.has(id));
-      await Promise.all(saved.filter(tellsOfLostCase).map(({ key }) => store.removeItem(key)));
-      await client.resetQueries({ predicate: tellsOfLostCase });
+    async forgetCases(ids) {
+      const tellsOfThem = (query: Parameters<typeof caseIdsOf>[0]): boolean =>
+        caseIdsOf(query).some((id) => ids.has(id));
+      await Promise.all((await savedReads()).filter(tellsOfThem).map(({ key }) => store.removeItem(key)));
+      // A list goes whole, so what is cached ahead must be read again.
+      await Promise.all([client.resetQueries({ predicate: tellsOfThem }), outdate({ topic: 'legal' })]);
     },
 
     close() {
