@@ -23,13 +23,17 @@ export interface AppScope extends AppServices {
 }
 
 export function createAppScope({ api, records, device }: AppServices): AppScope {
+  const [session, toasts] = [createSession(api, device), createToasts()];
+  // A toast may name a record, and its action would run as whoever is signed in.
+  session.subscribe((now, before) => now.workspace !== before.workspace && toasts.setState({ toast: null }));
+
   return {
     api,
     records,
     device,
-    session: createSession(api, device),
+    session,
     preferences: createPreferences(device.vault),
-    toasts: createToasts(),
+    toasts,
     sheets: createSheets(),
   };
 }

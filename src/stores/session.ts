@@ -67,17 +67,20 @@ export function createSession(api: Api, device: Device): StoreApi<Session> {
       if (!user) return;
 
       const { interrupted } = get();
+      const takesOver = !!interrupted && interrupted.user.id !== user.id;
+      // The other person's forms are not coming back, so neither are the files picked for them.
+      const clearing = takesOver && device.files.clearTemporary?.('picked');
+      if (clearing) inBackground(device, 'storage', clearing);
+
       device.crashes?.setUser(user.id);
-      set({
-        workspace: openWorkspace(user, api, device),
-        interrupted: interrupted?.user.id === user.id ? interrupted : null,
-      });
+      set({ workspace: openWorkspace(user, api, device), interrupted: takesOver ? null : interrupted });
     },
 
     async signOut() {
       const { workspace } = get();
       set({ workspace: null, followsLink: false, interrupted: null });
       workspace?.drafts.setState({ byCase: {} });
+      workspace?.drafts.persist.clearStorage();
       await Promise.all([
         api.auth.signOut(),
         clearDevice(workspace),

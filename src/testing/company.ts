@@ -34,8 +34,8 @@ export function createCompany() {
       officer.api.cases.create({ title: 'Warehouse lease', lawyerId: lawyer.id, ...fields }, randomUUID()),
     reassign: ({ id, version }) => officer.api.cases.update(id, { lawyerId: otherLawyer.id, version }),
     sendMessage: ({ id }, body) => officer.api.messages.send(id, { body }, randomUUID()),
-    async fileDocument({ id }, source = 'files') {
-      const [file] = await createTestDevice().files.pick(source);
+    async fileDocument({ id }) {
+      const [file] = await createTestDevice().files.pick('files');
       return officer.api.documents.upload(
         { caseId: id, title: 'Exhibit A', fileName: file.name },
         file,

@@ -3,7 +3,6 @@ import { Text, TextInput } from 'react-native';
 function textStore() {
   const rows = new Map();
   return {
-    rows,
     text: () => [...rows].join('\n'),
     getItem: async (key) => rows.get(key) ?? null,
     setItem: async (key, value) => void rows.set(key, value),
