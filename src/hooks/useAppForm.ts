@@ -48,6 +48,11 @@ export interface AppForm<Values> extends FormStatus {
   set<Name extends keyof Values & string>(name: Name, value: Values[Name]): void;
 }
 
+/** Attachments follow through the upload queue, and are no part of the record that a save creates. */
+function sameRecord(a: FieldValues, b: FieldValues): boolean {
+  return sameValue({ ...a, attachments: null }, { ...b, attachments: null });
+}
+
 export function useAppForm<Values extends FieldValues, Input extends FieldValues, Result, Edited = never>(
   options: FormOptions<Values, Input, Result, Edited>,
 ): AppForm<Values> {
@@ -72,7 +77,7 @@ export function useAppForm<Values extends FieldValues, Input extends FieldValues
     if (options.confirm && !(await options.confirm(input))) return void (phase.current = 'editing');
 
     // The same input keeps its key, so saving again after a lost reply creates nothing new.
-    const attempt = lastTry && sameValue(lastTry.input, input) ? lastTry : { input, idempotencyKey: randomUUID() };
+    const attempt = lastTry && sameRecord(lastTry.input, input) ? lastTry : { input, idempotencyKey: randomUUID() };
     setLastTry(attempt);
     setFailure(null);
 
