@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, Text, type TextProps } from 'react-native';
 import { TYPE } from '../../constants/theme';
 import { usePalette } from '../../hooks/useTheme';
 
@@ -13,6 +13,13 @@ interface Props extends TextProps {
 
 export function AppText({ type = 'body', tone = 'text', color, paragraph, style, ...rest }: Props): ReactElement {
   const palette = usePalette();
+
+  // A browser speaks an alert by itself, and a phone does not.
+  const alert = rest.role === 'alert' && typeof rest.children === 'string' && rest.children;
+  useEffect(() => {
+    if (alert) AccessibilityInfo.announceForAccessibility(alert);
+  }, [alert]);
+
   return (
     <Text
       selectable={paragraph}

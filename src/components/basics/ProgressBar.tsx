@@ -8,6 +8,7 @@ export function ProgressBar({ label, done, total }: { label: string; done: numbe
   const percent = Math.min(100, Math.round((done / total) * 100));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuenow={percent}

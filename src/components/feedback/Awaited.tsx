@@ -10,7 +10,13 @@ import { Blank } from './Blank';
 export function Spinner(): ReactElement {
   const { primary } = usePalette();
   return (
-    <View style={styles.spinner}>{useSlow(true) && <ActivityIndicator aria-label="Loading" color={primary} />}</View>
+    <View style={styles.spinner}>
+      {useSlow(true) && (
+        <View accessible role="progressbar" aria-label="Loading">
+          <ActivityIndicator aria-hidden color={primary} />
+        </View>
+      )}
+    </View>
   );
 }
 

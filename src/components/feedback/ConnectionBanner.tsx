@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +15,7 @@ export function ConnectionBanner({ children }: { children: ReactNode }): ReactEl
   const online = useOnline();
   const { readAt, problem, retry } = useReadHealth();
   const insets = useSafeAreaInsets();
-  const { wash } = usePalette().tints.amber;
+  const { scheme, tints } = usePalette();
   const today = dateOf(useNow());
 
   const age = readAt
@@ -25,7 +26,8 @@ export function ConnectionBanner({ children }: { children: ReactNode }): ReactEl
   return (
     <View style={FILL}>
       {!!message && (
-        <View style={{ paddingTop: insets.top, backgroundColor: wash }}>
+        <View style={{ paddingTop: insets.top, backgroundColor: tints.amber.wash }}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           <Callout
             square
             kind="warning"

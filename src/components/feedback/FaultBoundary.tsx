@@ -18,6 +18,12 @@ export class FaultBoundary extends Component<{ scope: AppScope; children: ReactN
     session.setState({ followsLink: false });
   }
 
+  private leave(): void {
+    // A screen that cannot draw its cached data fails before it gets to read that again.
+    void this.props.scope.session.getState().workspace?.cache.client.refetchQueries();
+    this.setState({ failed: false });
+  }
+
   override render(): ReactNode {
     if (!this.state.failed) return this.props.children;
     return (
@@ -27,7 +33,7 @@ export class FaultBoundary extends Component<{ scope: AppScope; children: ReactN
           tint="red"
           title="Something went wrong"
           detail="What you saved is safe, and so are files that are waiting to upload."
-          action={{ label: 'Back to Home', onPress: () => this.setState({ failed: false }) }}
+          action={{ label: 'Back to Home', onPress: () => this.leave() }}
         />
       </View>
     );

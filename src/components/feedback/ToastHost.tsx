@@ -13,11 +13,20 @@ export function ToastHost(): ReactElement {
   const { toast } = useStore(toasts);
   const { bottom } = useSafeAreaInsets();
 
+  // On a change and not on a mount, since the host moves whenever a sheet opens or closes.
+  useEffect(
+    () =>
+      toasts.subscribe(({ toast: next }) => {
+        if (!next || next.kind === 'working') return;
+        device.vibrate?.(next.kind);
+        // iOS has no live regions. An error is spoken as an alert.
+        if (next.kind === 'success') AccessibilityInfo.announceForAccessibility(next.message);
+      }),
+    [device, toasts],
+  );
+
   useEffect(() => {
     if (!toast || toast.kind === 'working') return;
-    device.vibrate?.(toast.kind);
-    // iOS has no live regions.
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => toasts.setState({ toast: null }),
       toast.kind === 'error' || toast.action ? 8000 : 3500,

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_CLEARANCE, READABLE } from '../../constants/layout';
 import { BRAND, CORNER, GAP, ON_BRAND } from '../../constants/theme';
@@ -28,12 +28,22 @@ export function Hero({ children }: { children: ReactNode }): ReactElement {
 
 /** A gradient head whose edge the first card overlaps. */
 export function HeroScreen({ hero, children }: { hero: ReactNode; children: ReactNode }): ReactElement {
-  const paddingBottom = useSafeAreaInsets().bottom + FLOATING_CLEARANCE;
+  const { top, bottom } = useSafeAreaInsets();
+  const [scrolled, setScrolled] = useState(false);
   return (
-    <ScrollView refreshControl={usePullToRefresh()}>
-      <Hero>{hero}</Hero>
-      <Stack style={[styles.column, styles.overlap, { paddingBottom }]}>{children}</Stack>
-    </ScrollView>
+    <>
+      <ScrollView
+        refreshControl={usePullToRefresh(top)}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y !== 0)}
+      >
+        <Hero>{hero}</Hero>
+        <Stack style={[styles.column, styles.overlap, { paddingBottom: bottom + FLOATING_CLEARANCE }]}>
+          {children}
+        </Stack>
+      </ScrollView>
+      {scrolled && <View style={[styles.behindStatusBar, { height: top }]} />}
+    </>
   );
 }
 
@@ -41,4 +51,5 @@ const styles = StyleSheet.create({
   hero: { paddingBottom: GAP.xxxl + GAP.xs, borderBottomLeftRadius: CORNER.hero, borderBottomRightRadius: CORNER.hero },
   column: { ...READABLE, paddingHorizontal: GAP.gutter },
   overlap: { marginTop: -CORNER.hero },
+  behindStatusBar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: BRAND.teal },
 });

@@ -5,13 +5,14 @@ import { useTask } from '../../hooks/useTask';
 import { usePalette } from '../../hooks/useTheme';
 import { useWorkspace } from '../../stores/context';
 
-export function usePullToRefresh(): ReactElement<RefreshControlProps> {
+export function usePullToRefresh(topInset = 0): ReactElement<RefreshControlProps> {
   const { client } = useWorkspace().cache;
   const [refresh, refreshing] = useTask(() => client.refetchQueries({ type: 'active' }));
   return (
     <RefreshControl
       refreshing={refreshing}
       onRefresh={refresh}
+      progressViewOffset={topInset}
       tintColor={usePalette().primary}
       colors={[BRAND.teal]}
     />

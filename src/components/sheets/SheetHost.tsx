@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { useKeep, useKept } from '../../hooks/useKeptInput';
@@ -9,7 +9,7 @@ import type { OpenSheet } from '../../stores/sheets';
 import { ToastHost } from '../feedback';
 import { sheetTitleId } from './Sheet';
 
-/** Each sheet lies inside the one below it, which is the only way that iOS shows two. Toasts lie on the topmost. */
+/** Each sheet lies inside the one below it. Toasts lie on the topmost. */
 export function SheetHost(): ReactElement {
   const { sheets } = useApp();
   const { stack } = useStore(sheets);
@@ -50,25 +50,44 @@ function Layer({ sheet, depth, children }: { sheet: OpenSheet; depth: number; ch
     [close, depth],
   );
 
-  // iOS opens no picker or other sheet until this one has gone, so there the result waits for `onDismiss`.
+  // Asked to close a modal that holds another, iOS closes only the upper one. So there all sheets share the first.
+  const sharesModal = Platform.OS === 'ios' && depth > 1;
+  // iOS opens no picker or other modal until that one has gone, so its result waits for `onDismiss`.
+  const awaitsDismissal = Platform.OS === 'ios' && depth === 1;
+
   useEffect(() => {
-    if (closing && Platform.OS !== 'ios') finish();
-  }, [closing, finish]);
+    if (closing && !awaitsDismissal) finish();
+  }, [awaitsDismissal, closing, finish]);
+
+  useEffect(() => {
+    if (sharesModal) Keyboard.dismiss();
+  }, [sharesModal]);
+
+  const body = (
+    <View
+      aria-modal={sharesModal || undefined}
+      onAccessibilityEscape={controls.dismiss}
+      collapsable={false}
+      style={StyleSheet.absoluteFill}
+    >
+      <SheetContext value={controls}>{content}</SheetContext>
+      {children}
+    </View>
+  );
+  if (sharesModal) return body;
 
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-labelledby={sheetTitleId(depth)}
       visible={!closing}
       onDismiss={finish}
       onRequestClose={controls.dismiss}
     >
-      <GestureHandlerRootView>
-        <SheetContext value={controls}>{content}</SheetContext>
-        {children}
-      </GestureHandlerRootView>
+      <GestureHandlerRootView>{body}</GestureHandlerRootView>
     </Modal>
   );
 }
