@@ -12,8 +12,11 @@ export interface Queries {
 
 type RawRow = Record<string, unknown>;
 
+const fieldNames: Record<string, string> = {};
+const fieldOf = (column: string): string => (fieldNames[column] ??= Utils.camelize(column));
+
 function toRecords(rows: RawRow[]): RawRow[] {
-  const columns = Object.keys(rows[0] ?? {}).map((column) => [column, Utils.camelize(column)] as const);
+  const columns = Object.keys(rows[0] ?? {}).map((column) => [column, fieldOf(column)] as const);
   // An object that gains many fields one by one becomes a hash table, which is slower to fill and to serialize.
   const blank: RawRow = Object.fromEntries(columns.map(([, field]) => [field, null]));
   return rows.map((row) => {

@@ -19,6 +19,11 @@ export function anyOf(...conditions: Condition[]): Sql {
   return combine(conditions, ' OR ', sql`false`);
 }
 
+/** An instant as the API writes it. Any read gives that; on the busiest lists this saves making a Date on the way. */
+export function isoText(instant: Sql): Sql {
+  return sql`to_char(${instant} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
 /** What a `search_text` column stores. */
 export function searchTextOf(...fields: (string | null)[]): string {
   return foldText(fields.join(' '));

@@ -8,21 +8,23 @@ import {
   type PageQuery,
 } from '@docketwell/domain';
 import type { Call } from '../../call';
-import { allOf, sql, type Sql } from '../../db/sql';
+import { allOf, isoText, sql, type Sql } from '../../db/sql';
 import { readPage, readPageInTwoParts, type Order } from '../../http/paging';
 import { listAuditEntries } from '../audit/presenter';
 import { unreadMessageCount } from '../messages/unread';
 import { CASE_VIEW_CONDITIONS, casesMatching } from './filters';
-import { requireCase, visibleCases } from './scope';
+import { readPageOfCase, visibleCases } from './scope';
 
 function selectCases(call: Call): Sql {
   return sql`
     SELECT c.id, c.number, c.court_ref, c.title, c.type, c.opposing_party, c.description, c.status,
       c.lawyer_id, (SELECT full_name FROM users WHERE id = c.lawyer_id) AS lawyer_name,
-      ${CASE_VIEW_CONDITIONS.needs_lawyer(call)} AS needs_lawyer, c.lawyer_seen_at, c.opened_on, c.first_hearing_date,
+      ${CASE_VIEW_CONDITIONS.needs_lawyer(call)} AS needs_lawyer, c.opened_on, c.first_hearing_date,
       CASE WHEN c.next_action_date >= ${call.today} THEN c.next_action_date END AS next_action_date,
       c.due_date, c.due_kind, c.due_label, ${unreadMessageCount(call.caller)} AS unread_messages, c.version,
-      c.created_by, (SELECT full_name FROM users WHERE id = c.created_by) AS created_by_name, c.created_at, c.updated_at
+      c.created_by, (SELECT full_name FROM users WHERE id = c.created_by) AS created_by_name,
+      ${isoText(sql`c.lawyer_seen_at`)} AS lawyer_seen_at,
+      ${isoText(sql`c.created_at`)} AS created_at, ${isoText(sql`c.updated_at`)} AS updated_at
     FROM cases c`;
 }
 
@@ -62,9 +64,8 @@ export function listCases(call: Call, query: CaseQuery): Promise<Page<Case>> {
   );
 }
 
-export async function listCaseHistory(call: Call, id: string, query: PageQuery): Promise<Page<AuditEntry>> {
-  await requireCase(call, id);
-  return listAuditEntries(call, query, sql`a.case_id = ${id}`);
+export function listCaseHistory(call: Call, id: string, query: PageQuery): Promise<Page<AuditEntry>> {
+  return readPageOfCase(call, id, (allowed) => listAuditEntries(call, query, sql`a.case_id = ${id} AND ${allowed}`));
 }
 
 export function listGrantedCases({ db, caller }: Call, caseIds: string[]): Promise<{ caseIds: string[] }> {

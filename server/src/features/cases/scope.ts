@@ -1,4 +1,4 @@
-import { closedProblem, enforce, hasRole, notFound, refuse, type Actor } from '@docketwell/domain';
+import { closedProblem, enforce, hasRole, notFound, refuse, type Actor, type Page } from '@docketwell/domain';
 import type { Call } from '../../call';
 import type { CaseRow } from '../../db/models/legal';
 import { anyOf, sql, type Sql } from '../../db/sql';
@@ -21,9 +21,15 @@ export function assignedTo(actor: Actor): Sql {
   return anyOf(hasRole(actor, 'lawyer') && sql`c.lawyer_id = ${actor.id}`);
 }
 
-export async function requireCase({ db, caller }: Call, id: string): Promise<void> {
-  const found = await db.first(sql`SELECT c.id FROM cases c WHERE c.id = ${id} AND ${visibleCases(caller)}`);
-  if (!found) refuse(notFound('case'));
+/** `read` puts `allowed` in its query. Only an empty page then needs a second one, to tell it from a hidden case. */
+export async function readPageOfCase<Item>(
+  { db, caller }: Call,
+  id: string,
+  read: (allowed: Sql) => Promise<Page<Item>>,
+): Promise<Page<Item>> {
+  const visibleCase = sql`SELECT c.id FROM cases c WHERE c.id = ${id} AND ${visibleCases(caller)}`;
+  const page = await read(sql`EXISTS (${visibleCase})`);
+  return page.items.length > 0 || (await db.first(visibleCase)) ? page : refuse(notFound('case'));
 }
 
 /** `which` speaks of the case `c`. Locks are taken in the order of ids, so two such calls cannot deadlock. */

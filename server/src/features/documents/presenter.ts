@@ -4,7 +4,7 @@ import { anyOf, sql, type Sql } from '../../db/sql';
 import { readPage } from '../../http/paging';
 import { visibleAppointments } from '../appointments/scope';
 import { listAuditEntries } from '../audit/presenter';
-import { requireCase, visibleCases } from '../cases/scope';
+import { readPageOfCase, visibleCases } from '../cases/scope';
 import { visibleLeave } from '../leave/scope';
 
 const select = sql`
@@ -30,19 +30,20 @@ export async function readDocument(call: Call, id: string): Promise<Document> {
   return found ?? refuse(notFound('document'));
 }
 
-export async function listCaseDocuments(call: Call, caseId: string, query: PageQuery): Promise<Page<Document>> {
-  await requireCase(call, caseId);
-  return readPage<Document>(call.db, query, {
-    select,
-    where: sql`d.case_id = ${caseId} AND NOT d.deleted`,
-    order: {
-      direction: 'DESC',
-      keys: [
-        [sql`d.uploaded_at`, 'timestamptz', 'uploadedAt'],
-        [sql`d.id`, 'uuid', 'id'],
-      ],
-    },
-  });
+export function listCaseDocuments(call: Call, caseId: string, query: PageQuery): Promise<Page<Document>> {
+  return readPageOfCase(call, caseId, (allowed) =>
+    readPage<Document>(call.db, query, {
+      select,
+      where: sql`d.case_id = ${caseId} AND NOT d.deleted AND ${allowed}`,
+      order: {
+        direction: 'DESC',
+        keys: [
+          [sql`d.uploaded_at`, 'timestamptz', 'uploadedAt'],
+          [sql`d.id`, 'uuid', 'id'],
+        ],
+      },
+    }),
+  );
 }
 
 export async function listOpenings(call: Call, id: string, query: PageQuery): Promise<Page<AuditEntry>> {

@@ -2,7 +2,7 @@ import { notFound, refuse, type KeyDate, type Page, type PageQuery } from '@dock
 import type { Call } from '../../call';
 import { sql } from '../../db/sql';
 import { readPageInTwoParts, type Order } from '../../http/paging';
-import { requireCase, visibleCases } from '../cases/scope';
+import { readPageOfCase, visibleCases } from '../cases/scope';
 
 const select = sql`
   SELECT k.id, k.case_id, k.procedure_id, k.source, k.procedure_kind, k.date, k.time, k.label, k.done_at FROM key_dates k`;
@@ -20,12 +20,21 @@ export async function readKeyDate({ db, caller }: Call, id: string): Promise<Key
 }
 
 /** Open dates, soonest first, then the done ones, latest first. */
-export async function listKeyDates(call: Call, caseId: string, query: PageQuery): Promise<Page<KeyDate>> {
-  await requireCase(call, caseId);
-  return readPageInTwoParts(
-    call.db,
-    query,
-    { select, where: sql`k.case_id = ${caseId} AND k.done_at IS NULL`, order: { direction: 'ASC', keys } },
-    { select, where: sql`k.case_id = ${caseId} AND k.done_at IS NOT NULL`, order: { direction: 'DESC', keys } },
+export function listKeyDates(call: Call, caseId: string, query: PageQuery): Promise<Page<KeyDate>> {
+  return readPageOfCase(call, caseId, (allowed) =>
+    readPageInTwoParts(
+      call.db,
+      query,
+      {
+        select,
+        where: sql`k.case_id = ${caseId} AND k.done_at IS NULL AND ${allowed}`,
+        order: { direction: 'ASC', keys },
+      },
+      {
+        select,
+        where: sql`k.case_id = ${caseId} AND k.done_at IS NOT NULL AND ${allowed}`,
+        order: { direction: 'DESC', keys },
+      },
+    ),
   );
 }

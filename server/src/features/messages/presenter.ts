@@ -2,7 +2,7 @@ import { notFound, refuse, type Message, type Page, type PageQuery } from '@dock
 import type { Call } from '../../call';
 import { sql } from '../../db/sql';
 import { readPage } from '../../http/paging';
-import { requireCase, visibleCases } from '../cases/scope';
+import { readPageOfCase, visibleCases } from '../cases/scope';
 import { DOCUMENT_LINK } from '../documents/links';
 
 const select = sql`
@@ -21,11 +21,12 @@ export async function readMessage({ db, caller }: Call, id: string): Promise<Mes
 
 /** The first page ends with the latest message, and the cursor leads to older ones. Each page is in the order sent. */
 export async function listMessages(call: Call, caseId: string, query: PageQuery): Promise<Page<Message>> {
-  await requireCase(call, caseId);
-  const { items, nextCursor } = await readPage<Message>(call.db, query, {
-    select,
-    where: sql`m.case_id = ${caseId}`,
-    order: { direction: 'DESC', keys: [[sql`m.position`, 'bigint', 'position']] },
-  });
+  const { items, nextCursor } = await readPageOfCase(call, caseId, (allowed) =>
+    readPage<Message>(call.db, query, {
+      select,
+      where: sql`m.case_id = ${caseId} AND ${allowed}`,
+      order: { direction: 'DESC', keys: [[sql`m.position`, 'bigint', 'position']] },
+    }),
+  );
   return { items: items.reverse(), nextCursor };
 }

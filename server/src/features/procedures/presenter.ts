@@ -2,7 +2,7 @@ import { notFound, refuse, type Page, type PageQuery, type Procedure } from '@do
 import type { Call } from '../../call';
 import { sql } from '../../db/sql';
 import { readPage } from '../../http/paging';
-import { requireCase, visibleCases } from '../cases/scope';
+import { readPageOfCase, visibleCases } from '../cases/scope';
 import { DOCUMENT_LINK } from '../documents/links';
 
 const select = sql`
@@ -18,18 +18,19 @@ export async function readProcedure({ db, caller }: Call, id: string): Promise<P
   return found ?? refuse(notFound('procedure'));
 }
 
-export async function listProcedures(call: Call, caseId: string, query: PageQuery): Promise<Page<Procedure>> {
-  await requireCase(call, caseId);
-  return readPage<Procedure>(call.db, query, {
-    select,
-    where: sql`p.case_id = ${caseId} AND p.deleted_at IS NULL`,
-    order: {
-      direction: 'DESC',
-      keys: [
-        [sql`p.date`, 'date', 'date'],
-        [sql`p.created_at`, 'timestamptz', 'createdAt'],
-        [sql`p.id`, 'uuid', 'id'],
-      ],
-    },
-  });
+export function listProcedures(call: Call, caseId: string, query: PageQuery): Promise<Page<Procedure>> {
+  return readPageOfCase(call, caseId, (allowed) =>
+    readPage<Procedure>(call.db, query, {
+      select,
+      where: sql`p.case_id = ${caseId} AND p.deleted_at IS NULL AND ${allowed}`,
+      order: {
+        direction: 'DESC',
+        keys: [
+          [sql`p.date`, 'date', 'date'],
+          [sql`p.created_at`, 'timestamptz', 'createdAt'],
+          [sql`p.id`, 'uuid', 'id'],
+        ],
+      },
+    }),
+  );
 }
