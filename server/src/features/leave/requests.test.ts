@@ -1,4 +1,4 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { leaveInMarch, setUpMedical } from '../../../../dev/testing/medical';
 import { queuedMail } from '../../../../dev/testing/queuedMail';
 import { statusCounts } from '../../../../dev/testing/races';
@@ -20,6 +20,21 @@ test('a request counts Monday to Friday and reaches the manager, whose mail hold
   expect((await manager.get('/approvals')).items).toContainEqual(body);
   expect(JSON.stringify(await queuedMail(server, manager.email, /leave request/))).not.toMatch(/Migraine|2027/);
 });
+
+test.each(['Asia/Riyadh', 'America/Toronto'])(
+  '1 March stays 1 March on a server whose own clock is in %s',
+  async (zone) => {
+    vi.stubEnv('TZ', zone);
+    onTestFinished(vi.unstubAllEnvs);
+    const employee = await addEmployee();
+
+    const { body } = await ask(employee, leaveInMarch(1));
+
+    expect(Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(zone);
+    expect(body).toMatchObject({ startDate: '2027-03-01', endDate: '2027-03-01', workingDays: 1 });
+    expect((await ask(employee, leaveInMarch(1))).body.code).toBe('overlap');
+  },
+);
 
 test('with a balance of 3 days, Monday to Friday is refused and Monday to Wednesday is not', async () => {
   const employee = await addEmployee({ sickDaysAllowed: 3 });
