@@ -3,6 +3,9 @@ import { queuedMail } from '../../../../dev/testing/queuedMail';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { csvFile, importFile, placesOf, xlsxFile } from '../spreadsheets/testing/sheets';
 
+// Starting the reader's process from source takes seconds. The tests of providers and exports go through it.
+vi.mock('./readUpload', async () => ({ readUpload: (await import('../spreadsheets/readSheet')).readSheet }));
+
 const server = await startTestServer();
 afterAll(server.stop);
 

@@ -1,6 +1,9 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { csvFile, exportedRows, importFile, placesOf } from '../spreadsheets/testing/sheets';
+
+// Starting the reader's process from source takes seconds. The tests of providers and exports go through it.
+vi.mock('./readUpload', async () => ({ readUpload: (await import('../spreadsheets/readSheet')).readSheet }));
 
 const server = await startTestServer();
 afterAll(server.stop);

@@ -21,7 +21,7 @@ const IMPORTERS: { [Kind in ImportKind]: Importer<Kind> } = {
 
 class RollBack extends Error {}
 
-/** A dry run is the real run rolled back, so the two cannot disagree. Mails, notices and hints all wait for a commit. */
+/** A dry run, like a run with a problem, is rolled back. Mails, notices and hints all wait for a commit. */
 export async function runImport<Kind extends ImportKind>(
   call: Call,
   kind: Kind,

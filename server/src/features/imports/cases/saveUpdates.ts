@@ -18,8 +18,7 @@ async function reassign(call: Call, updates: CaseUpdate[]): Promise<void> {
   }
 
   for (const { lawyerId, caseIds } of handovers.values()) {
-    const [first, ...rest] = await lockCases(call, sql`c.id = ANY (${caseIds})`);
-    if (first) await assignCases(call, [first, ...rest], lawyerId);
+    await assignCases(call, await lockCases(call, sql`c.id = ANY (${caseIds})`), lawyerId);
     // An import flags nothing New, and a form opened before it must not undo it.
     await call.db.run(sql`
       UPDATE cases SET lawyer_seen_at = ${call.clock()}, version = version + 1 WHERE id = ANY (${caseIds})`);
