@@ -2,6 +2,7 @@ import { runMigrations } from 'graphile-worker';
 import { SequelizeStorage, Umzug } from 'umzug';
 import { jobLogger } from '../jobs/jobLogger';
 import type { Services } from '../services';
+import { SetupError } from '../settings';
 import { takeTurn } from './locks';
 import { accounts } from './migrations/001-accounts';
 import { cases } from './migrations/002-cases';
@@ -12,6 +13,8 @@ import { notices } from './migrations/006-notices';
 import { search } from './migrations/007-search';
 import { imports } from './migrations/008-imports';
 import { openPool } from './pool';
+import type { Queries } from './queries';
+import { sql } from './sql';
 
 /** A released migration never changes: add another. */
 const MIGRATIONS: Record<string, string> = {
@@ -25,15 +28,24 @@ const MIGRATIONS: Record<string, string> = {
   '008-imports': imports,
 };
 
+async function refuseUnfitDatabase(db: Queries, executed: string[]): Promise<void> {
+  const { serverEncoding } = await db.one<{ serverEncoding: string }>(sql`SHOW server_encoding`);
+  if (serverEncoding !== 'UTF8') throw new SetupError('DATABASE_URL must name a database whose encoding is UTF8.');
+
+  const unknown = executed.find((name) => !(name in MIGRATIONS));
+  if (unknown) throw new SetupError(`A newer release has migrated this database (${unknown}): run that release.`);
+}
+
 /** Processes that start together take turns, and a failed migration leaves the tables as they were. */
 export async function migrate({ db, settings, log }: Services): Promise<void> {
   const { sequelize } = db;
+  const storage = new SequelizeStorage({ sequelize, tableName: 'migrations' });
   const umzug = new Umzug({
     migrations: Object.entries(MIGRATIONS).map(([name, statements]) => ({
       name,
       up: () => sequelize.query(statements),
     })),
-    storage: new SequelizeStorage({ sequelize, tableName: 'migrations' }),
+    storage,
     logger: undefined,
   });
 
@@ -41,6 +53,7 @@ export async function migrate({ db, settings, log }: Services): Promise<void> {
   try {
     await db.transaction(async () => {
       await takeTurn(db, 'migrate');
+      await refuseUnfitDatabase(db, await storage.executed());
       await runMigrations({ pgPool, logger: jobLogger(log) });
       await umzug.up();
     });
