@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { run, type TaskList } from 'graphile-worker';
 import type { Runtime } from '../call';
 import { openPool } from '../db/pool';
@@ -48,6 +49,9 @@ export async function startJobs(runtime: Runtime): Promise<() => Promise<void>> 
 
   return async () => {
     await runner.stop();
+    // The runner does not wait to record a job's end. Ending the pool would drop that, and the job would run again.
+    do await setTimeout(10);
+    while (pgPool.waitingCount > 0);
     await pgPool.end();
   };
 }
