@@ -58,6 +58,8 @@ export function createLiveServer(services: Services): LiveServer {
     // A socket must show a fresh token as often as a request does.
     const expiry = setTimeout(() => socket.disconnect(), ACCESS_TOKEN_SECONDS * 1000);
     socket.once('disconnect', () => clearTimeout(expiry));
+    // A sign-out that came between the check above and this moment found no socket to end.
+    authenticate(services, socket.handshake.auth.token).catch(() => socket.conn.close());
   });
 
   return {

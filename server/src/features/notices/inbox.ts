@@ -17,6 +17,7 @@ function visibleNotices({ caller }: Call): Sql {
     !isOfficer && sql`n.kind <> 'legal_role_granted'`,
     !isOfficer &&
       sql`n.case_id IS NULL OR EXISTS (SELECT FROM cases c WHERE c.id = n.case_id AND ${visibleCases(caller)})`,
+    !hasRole(caller, 'employee') && sql`n.kind NOT IN ('leave_decided', 'report_ready', 'appointment_cancelled')`,
     sql`n.kind <> 'leave_requested' OR EXISTS (
       SELECT FROM leave_requests r JOIN users u ON u.id = r.user_id WHERE r.id = n.target_id AND ${routedToCaller(caller)})`,
   );
