@@ -19,6 +19,8 @@ export interface WebAppSource {
 /** The longest form, all in emoji that JSON escapes to twelve bytes each, takes half of this. */
 const MAX_JSON_BYTES = 256 * 1024;
 
+const noRoute = (): never => refuse({ status: 404, code: 'no_route', message: 'The server has no such route.' });
+
 function apiRouter(runtime: Runtime): Router {
   const router = express.Router();
   router.use(logRequests(runtime.log), (_req, res, next) => {
@@ -37,7 +39,7 @@ function apiRouter(runtime: Runtime): Router {
       else if (!res.headersSent) res.status(204).end();
     });
   }
-  return router.use(() => refuse({ status: 404, code: 'no_route', message: 'The server has no such route.' }));
+  return router.use(noRoute);
 }
 
 export function createApp(runtime: Runtime, webApp: WebAppSource): Express {
@@ -48,5 +50,5 @@ export function createApp(runtime: Runtime, webApp: WebAppSource): Express {
     app.use(cors({ origin: webApp.origin, credentials: true, exposedHeaders: 'Retry-After', maxAge: 600 }));
   app.use(API_PATH, apiRouter(runtime));
   if (webApp.folder) app.use(serveWebApp(webApp.folder));
-  return app.use(answerErrors(runtime.log));
+  return app.use(noRoute, answerErrors(runtime.log));
 }

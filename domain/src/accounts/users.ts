@@ -36,7 +36,11 @@ const roleField = z.enum(ROLES, 'Choose a role from the list.');
 const userFields = {
   email: emailField,
   fullName: requiredText(120, 'Enter the full name.'),
-  roles: z.array(roleField, 'Choose at least one role.').min(1, 'Choose at least one role.').transform(completeRoles),
+  roles: z
+    .array(roleField, 'Choose at least one role.')
+    .min(1, 'Choose at least one role.')
+    .max(20, 'Name each role once.')
+    .transform(completeRoles),
   managerId: orBlank(idField('Choose a manager from the list.')),
   active: z.boolean('Use true or false.'),
 };

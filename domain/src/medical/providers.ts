@@ -73,6 +73,7 @@ const providerFields = {
   openWeekdays: z
     .array(wholeNumberField(1, 7), 'Choose at least one day.')
     .min(1, 'Choose at least one day.')
+    .max(20, 'Name each day once.')
     .transform((days) => EVERY_WEEKDAY.filter((day) => days.includes(day))),
   active: z.boolean('Use true or false.'),
 };
