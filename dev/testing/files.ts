@@ -1,7 +1,10 @@
+import { on } from 'node:events';
 import { buffer } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 import { crc32, deflateSync } from 'node:zlib';
 import { ZipArchive } from 'archiver';
 import { PDFDocument } from 'pdf-lib';
+import yauzl from 'yauzl';
 
 // Each builder gives `{ name, bytes }`, which is what a client's `upload` takes.
 
@@ -42,6 +45,16 @@ export async function zipFile(entries: Record<string, string>, name = 'archive.z
   for (const [path, content] of Object.entries(entries)) zip.append(content, { name: path });
   const [bytes] = await Promise.all([buffer(zip), zip.finalize()]);
   return { name, bytes };
+}
+
+/** Each entry as `[name, bytes]`, in the archive's order. */
+export async function unzip(bytes: Buffer) {
+  const zip = await promisify(yauzl.fromBuffer)(bytes);
+  const entries = [];
+  for await (const [entry] of on(zip, 'entry', { close: ['end'] })) {
+    entries.push([entry.fileName, await buffer(await promisify(zip.openReadStream).call(zip, entry))]);
+  }
+  return entries;
 }
 
 export function docxFile(paragraphs: string[], name = 'letter.docx') {

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
-import { onTestFinished } from 'vitest';
+import { atEnd } from './atEnd';
 
 const DIST = fileURLToPath(new URL('../../dist', import.meta.url));
 
@@ -19,7 +19,7 @@ function spawnBuilt(script, args, env, shellSetup = 'true') {
     child.kill(name);
     return exited;
   };
-  onTestFinished(() => signal('SIGKILL'));
+  atEnd(() => signal('SIGKILL'));
   return { stdout: child.stdout, exited, signal };
 }
 
@@ -27,7 +27,7 @@ export const runAdmin = (env, ...args) => spawnBuilt('admin.js', args, env).exit
 
 export const failToStart = (env) => spawnBuilt('main.js', [], env).exited;
 
-/** The built server as a process of its own, which ends with the test. */
+/** The built server as a process of its own. */
 export function launch(env, shellSetup?) {
   const { stdout, exited, signal } = spawnBuilt('main.js', [], env, shellSetup);
   const logs = [];

@@ -1,7 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { userInput } from '@docketwell/domain';
-import { onTestFinished } from 'vitest';
 import { signInCodeIn } from '../../../dev/server/mailbox';
 import { clientFor } from '../../../dev/testing/client';
 import { createSite } from '../../../dev/testing/testServer';
@@ -10,12 +9,13 @@ import { insertUser } from '../../src/features/users/service';
 import { openServices } from '../../src/services';
 import { createLog } from '../../src/services/log';
 import { readSettings } from '../../src/settings';
+import { atEnd } from './atEnd';
 
-/** An empty site for server processes to run on, which is removed when the test ends. */
+/** An empty site for server processes to run on. */
 export async function openSite(overrides = {}) {
   const { env, mailbox, remove } = await createSite(overrides);
   const services = await openServices(readSettings(env), createLog('silent'));
-  onTestFinished(async () => {
+  atEnd(async () => {
     await services.db.sequelize.close();
     await remove();
   });

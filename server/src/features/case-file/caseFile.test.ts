@@ -1,22 +1,13 @@
 import { createHash } from 'node:crypto';
 import { rm } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
-import { promisify } from 'node:util';
-import { on } from 'node:events';
 import { expect, test } from 'vitest';
-import yauzl from 'yauzl';
-import { pngFile } from '../../../../dev/testing/files';
+import { pngFile, unzip } from '../../../../dev/testing/files';
 import { attach, fieldOf, itemsOf, procedure, startLegalTeam } from '../../../../dev/testing/legalTeam';
 
 const { server, db, officer, assignedCase } = await startLegalTeam();
 
 async function download(client, path) {
-  const zip = await promisify(yauzl.fromBuffer)(await client.get(`${path}/file`));
-  const entries = [];
-  for await (const [entry] of on(zip, 'entry', { close: ['end'] })) {
-    entries.push([entry.fileName, await buffer(await promisify(zip.openReadStream).call(zip, entry))]);
-  }
-  const [[pageName, page], ...documents] = entries;
+  const [[pageName, page], ...documents] = await unzip(await client.get(`${path}/file`));
   return { pageName, page: String(page), documents: Object.fromEntries(documents) };
 }
 
