@@ -39,7 +39,9 @@ test('a database, folder or port that cannot be used stops the start with the na
     ['PORT', String(away.port)],
   ];
   await Promise.all(
-    faults.map(async ([name, value]) => expect(await failToStart({ ...env, [name]: value })).toEqual(oneSentence(name))),
+    faults.map(async ([name, value]) =>
+      expect(await failToStart({ ...env, [name]: value })).toEqual(oneSentence(name)),
+    ),
   );
 });
 

@@ -17,6 +17,11 @@ const MALFORMED = invalid('file', 'Send one file, in a multipart field named "fi
 const FIELD_LIMITS = { fields: 10, fieldSize: 4096, fieldNestingDepth: 0 };
 const ROOM_FOR_FIELDS = 64 * 1024;
 
+function limitProblem({ code, field = 'file' }: MulterError, tooLarge: Problem): Problem {
+  if (code === 'LIMIT_FIELD_VALUE') return invalid(field, 'This text is too long.');
+  return code === 'LIMIT_FILE_SIZE' ? tooLarge : MALFORMED;
+}
+
 /** Streams the request's one file to disk, hands it to `use`, and deletes it afterwards unless `use` kept it. */
 export async function withUpload<Result>(
   files: FileStore,
@@ -46,8 +51,7 @@ export async function withUpload<Result>(
   try {
     await promisify(parse)(req, res).catch((cause: Error) => {
       if ('syscall' in cause) throw cause;
-      const oversized = cause instanceof MulterError && cause.code === 'LIMIT_FILE_SIZE';
-      throw new ProblemError(oversized ? tooLarge : MALFORMED, { cause });
+      throw new ProblemError(cause instanceof MulterError ? limitProblem(cause, tooLarge) : MALFORMED, { cause });
     });
     return await use(received ?? refuse(MALFORMED));
   } finally {

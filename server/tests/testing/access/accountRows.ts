@@ -5,6 +5,7 @@ import { ADMINS, OFFICERS, PUBLIC, SIGNED_IN } from './policies';
 import { about, aboutNew, row } from './row';
 
 const MARCH = { query: { from: '2027-03-01', to: '2027-03-31' } };
+const IMPORT_OPTIONS = { dryRun: false, dateOrder: 'dmy', sendInvitations: false };
 
 const newcomer = ({ server }) => server.person(['employee']);
 
@@ -14,7 +15,7 @@ async function withRefreshToken(company) {
 }
 
 const importRows = (kind, policy, file) => [
-  row(`POST /imports/:kind, ${kind}`, policy, () => ({ params: { kind }, file })),
+  row(`POST /imports/:kind, ${kind}`, policy, () => ({ params: { kind }, body: IMPORT_OPTIONS, file })),
   row(`GET /imports/:kind/template, ${kind}`, policy, () => ({ params: { kind } })),
 ];
 

@@ -1,3 +1,4 @@
+import { plusDays } from '@docketwell/domain';
 import { afterAll, vi } from 'vitest';
 import { pngFile } from '../../../../dev/testing/files';
 import { BENEFIT } from '../../../../dev/testing/medical';
@@ -48,8 +49,8 @@ function recordMakers({ officer, lawyer, employee, admin }, providerId) {
   function leave({ id }) {
     const taken = daysOff.get(id) ?? 0;
     daysOff.set(id, taken + 1);
-    const monday = new Date(Date.UTC(2027, 2, 8 + 7 * taken)).toISOString().slice(0, 10);
-    return { startDate: monday, endDate: monday, reason: 'Flu' };
+    const workingDay = plusDays('2027-03-08', taken + 2 * Math.floor(taken / 5));
+    return { startDate: workingDay, endDate: workingDay, reason: 'Flu' };
   }
 
   return {
@@ -94,7 +95,11 @@ async function fillCase({ officer, lawyer, formerLawyer }, make) {
 }
 
 async function fillMedicalFile({ admin, employee, manager }, make) {
-  await admin.put(`/users/${employee.id}/benefits/2027`, { ...BENEFIT, insuranceLimit: '7654.32' });
+  await admin.put(`/users/${employee.id}/benefits/2027`, {
+    ...BENEFIT,
+    insuranceLimit: '7654.32',
+    sickDaysAllowed: 200,
+  });
   const [visit, appointment] = [await make.newAppointment(), await make.newAppointment()];
   await admin.put(`/appointments/${visit.id}/outcome`, { status: 'Attended', cost: '1234.56' });
   const report = await make.newReport(visit.id);

@@ -3,7 +3,10 @@ import { SIGNED_IN } from './policies';
 import { about, aboutNew, row } from './row';
 
 function rowsOf(kind, { readers, writers, newPlace }) {
-  const upload = async (company) => ({ body: { title: 'Scan', ...(await newPlace(company)) }, file: pngFile() });
+  const upload = async (company) => ({
+    body: { title: 'Scan', fileName: 'scan.png', ...(await newPlace(company)) },
+    file: pngFile(),
+  });
 
   async function newDocument(company) {
     const { body, file } = await upload(company);
