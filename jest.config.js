@@ -4,6 +4,8 @@ process.env.TZ = 'America/Toronto';
 module.exports = {
   // The first render of a file also compiles React Native.
   testTimeout: 120_000,
+  // Jest would leave one of two cores idle.
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
