@@ -3,10 +3,15 @@ import type { Role } from '../accounts';
 import type { Problem } from '../common';
 import { IMPORT_KINDS, IMPORT_ROLES } from './imports';
 
-export const EXPORT_KINDS = [...IMPORT_KINDS, 'leave', 'insurance'] as const;
+export const EXPORT_KINDS = [...IMPORT_KINDS, 'bookings', 'leave', 'insurance'] as const;
 export type ExportKind = (typeof EXPORT_KINDS)[number];
 
-export const EXPORT_ROLES: Record<ExportKind, Role> = { ...IMPORT_ROLES, leave: 'admin', insurance: 'admin' };
+export const EXPORT_ROLES: Record<ExportKind, Role> = {
+  ...IMPORT_ROLES,
+  bookings: 'admin',
+  leave: 'admin',
+  insurance: 'admin',
+};
 
 export const EXPORT_TOO_LARGE: Problem = {
   status: 413,

@@ -42,20 +42,24 @@ export const APPOINTMENT_VIEWS: Record<NonNullable<AppointmentQuery['view']>, (n
   reports: () => sql`a.report_document_id IS NOT NULL`,
 };
 
-async function listAppointments(call: Call, query: AppointmentQuery, scope: Sql): Promise<Page<Appointment>> {
-  const { view, year, date, providerId, q } = query;
+/** Speaks of the appointment `a` and its employee `u`. */
+export function appointmentsMatching(call: Call, { view, year, date, providerId, q }: AppointmentQuery): Sql {
   const { timeZone } = call.settings;
+  return allOf(
+    view && APPOINTMENT_VIEWS[view](call.clock()),
+    year && sql`a.year = ${year}`,
+    date &&
+      sql`a.start >= ${instantAt(date, '00:00', timeZone)} AND a.start < ${instantAt(plusDays(date, 1), '00:00', timeZone)}`,
+    providerId && sql`a.provider_id = ${providerId}`,
+    q && matchesSearch(sql`u.search_text`, q),
+  );
+}
+
+async function listAppointments(call: Call, query: AppointmentQuery, scope: Sql): Promise<Page<Appointment>> {
+  const { view, date } = query;
   const page = await readPage<Selected>(call.db, query, {
     select,
-    where: allOf(
-      scope,
-      view && APPOINTMENT_VIEWS[view](call.clock()),
-      year && sql`a.year = ${year}`,
-      date &&
-        sql`a.start >= ${instantAt(date, '00:00', timeZone)} AND a.start < ${instantAt(plusDays(date, 1), '00:00', timeZone)}`,
-      providerId && sql`a.provider_id = ${providerId}`,
-      q && matchesSearch(sql`u.search_text`, q),
-    ),
+    where: allOf(scope, appointmentsMatching(call, query)),
     order: {
       direction: view === 'upcoming' || view === 'due' || date ? 'ASC' : 'DESC',
       keys: [

@@ -1,4 +1,5 @@
 import {
+  appointmentQuery,
   caseFilter,
   insuranceBalance,
   leaveQuery,
@@ -6,6 +7,7 @@ import {
   summaryQuery,
   toMoney,
   userQuery,
+  wallClock,
   yearOf,
   type BenefitInput,
   type ExportKind,
@@ -13,6 +15,7 @@ import {
 import type { Call } from '../../call';
 import { allOf, matchesSearch, sql } from '../../db/sql';
 import type { Input } from '../../http/route';
+import { appointmentsMatching } from '../appointments/presenter';
 import { INSURANCE_USED } from '../benefits/usage';
 import { casesMatching } from '../cases/filters';
 import type { SheetRecord } from '../spreadsheets/writeSheet';
@@ -50,6 +53,15 @@ export const RECORD_READERS: { [Kind in ExportKind]: RecordReader<Kind> } = {
       SELECT p.name, p.type, p.city, p.slot_minutes, p.open_hours, p.open_weekdays, p.active FROM providers p
       WHERE ${allOf(matchesSearch(sql`p.search_text`, q), type && sql`p.type = ${type}`)}
       ORDER BY p.search_text, p.id`);
+  },
+
+  async bookings(call, query) {
+    const bookings = await call.db.all<{ providerName: string; fullName: string; start: string }>(sql`
+      SELECT p.name AS provider_name, u.full_name, a.start
+      FROM appointments a JOIN users u ON u.id = a.user_id JOIN providers p ON p.id = a.provider_id
+      WHERE a.status = 'Booked' AND ${appointmentsMatching(call, query(appointmentQuery))}
+      ORDER BY a.start, a.id`);
+    return bookings.map(({ start, ...names }) => ({ ...names, ...wallClock(new Date(start), call.settings.timeZone) }));
   },
 
   leave({ db, today }, query) {

@@ -2,7 +2,7 @@ import { FOREIGN_DOCUMENT, refuse, type Message, type MessageInput } from '@dock
 import type { Call } from '../../call';
 import { sql } from '../../db/sql';
 import { createOnce } from '../../http/idempotency';
-import { recordActivity } from '../cases/activity';
+import { audienceOf, recordActivity } from '../cases/activity';
 import { lockCase } from '../cases/scope';
 import { markNoticesRead } from '../notices/notify';
 import { addToSearch, messageEntry } from '../search/entries';
@@ -54,12 +54,12 @@ export async function sendMessage(call: Call, caseId: string, { body, documentId
 
 export function markMessagesRead(call: Call, caseId: string, position = Infinity): Promise<void> {
   return call.db.transaction(async () => {
-    const { messageCount } = await lockCase(call, caseId);
+    const legalCase = await lockCase(call, caseId);
     // Reading the first message must not make unread those that are older than the account.
     const { older } = await call.db.one<{ older: number }>(
       sql`SELECT ${messagesBeforeAccount(call.caller)} AS older FROM cases c WHERE c.id = ${caseId}`,
     );
-    await advanceReadPosition(call, caseId, Math.max(older, Math.min(position, messageCount)));
-    call.live.hint([call.caller.id], { topic: 'legal', caseId });
+    await advanceReadPosition(call, caseId, Math.max(older, Math.min(position, legalCase.messageCount)));
+    call.live.hint(await audienceOf(call.db, legalCase), { topic: 'legal', caseId });
   });
 }

@@ -69,6 +69,13 @@ export const SHEETS = {
     description: { heading: 'Description', type: paragraphs },
   },
 
+  bookings: {
+    providerName: { heading: 'Provider', type: text },
+    date: { heading: 'Date', type: date },
+    time: { heading: 'Time', type: text },
+    fullName: employee.fullName,
+  },
+
   leave: {
     ...employee,
     startDate: { heading: 'From', type: date },
