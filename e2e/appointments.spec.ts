@@ -36,6 +36,12 @@ test('check 7: a limit of 5000 and a visit of 1200 leave 3800, and the report sh
 
   const emma = await open(person, '/medical');
   await emma.sees('Limit $5,000.00', '$1,200.00 used', '$3,800.00 remaining');
+  const [used, left] = await Promise.all(
+    ['used', 'remaining'].map((part) => emma.page.getByTestId(`bar-chart-bar.${part}.0`).boundingBox()),
+  );
+  expect(used.width / (used.width + left.width)).toBeCloseTo(0.24);
+  expect(used.x).toBe((await emma.text('Insurance').boundingBox()).x);
+  expect(used.height).toBeGreaterThan(12);
   await emma.tap('Insurance');
   await emma.sees('Clinic 1', '$1,200.00');
   await emma.tap('Blood test');

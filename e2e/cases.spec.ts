@@ -48,7 +48,7 @@ test('check 4: a closed case offers its lawyer no way to add anything but messag
   await legal.officer.patch(legal.casePath, { firstHearingDate: '2027-03-10', version: 1 });
   const officer = await open(legal.officer, legal.casePath);
   await officer.tap('Close case');
-  await officer.sees(/It has 1 open date, from Wed 10 Mar/);
+  await officer.sees(/It has 1 open date, from Wed\s10\sMar/);
   await officer.sheet.tap('Close case');
   await officer.sees('Closed');
 
@@ -136,7 +136,7 @@ test('filters, search and the overview’s figures narrow the case list', async 
   await officer.sees('All 1', 'Freight claim');
   await officer.seesNo('Warehouse lease');
   await officer.tap('Clear search');
-  await officer.tap('All lawyers');
+  await officer.tap('Lawyer');
   await officer.choose('Sofia Marino');
   await officer.seesNo('Freight claim');
   await officer.choose('Closed');

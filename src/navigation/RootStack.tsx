@@ -8,12 +8,12 @@ import { FILL } from '../constants/layout';
 import { useAtDesk } from '../hooks/useTheme';
 import type { Routes } from '../types/routes';
 import { InFront } from './InFront';
-import type { TableRow } from './screenTable';
+import { FORMS, type TableRow } from './screenTable';
 import { Sidebar } from './Sidebar';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-/** At a desk the stack grows all day, like the browser's history. Only its top stays mounted. */
+/** At a desk the stack grows all day, like the browser's history. Only its top and its forms stay mounted. */
 const MOUNTED_SCREENS = 5;
 
 export function RootStack({ screens }: { screens: TableRow[] }): ReactElement {
@@ -40,7 +40,7 @@ export function RootStack({ screens }: { screens: TableRow[] }): ReactElement {
 
 function NearTop({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
   const buried = useNavigationState(({ routes }) =>
-    routes.slice(0, -MOUNTED_SCREENS).some(({ key }) => key === routeKey),
+    routes.slice(0, -MOUNTED_SCREENS).some(({ key, name }) => key === routeKey && !FORMS.includes(name)),
   );
   return !buried && <InFront>{children}</InFront>;
 }

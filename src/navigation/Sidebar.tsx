@@ -17,20 +17,8 @@ import { useHomeCounts } from '../hooks/data/accounts';
 import { useUploads } from '../hooks/data/uploads';
 import { useAreas, type Area } from '../hooks/useAreas';
 import { useHasRole, useUser } from '../hooks/useUser';
-import { SCREENS, type ScreenName } from './screenTable';
+import { FORMS, SCREENS } from './screenTable';
 import { TABS } from './TabBar';
-
-/** These are replaced and not covered, so that leaving one with changes asks first. */
-const FORMS: readonly string[] = [
-  'CaseForm',
-  'ProcedureForm',
-  'Handover',
-  'Book',
-  'LeaveForm',
-  'UserForm',
-  'ProviderForm',
-  'Outcome',
-] satisfies ScreenName[];
 
 interface Line {
   name: string;
@@ -63,6 +51,7 @@ export function Sidebar({
 
   function go(name: string): void {
     const [screen, params] = TABS.some((tab) => tab.name === name) ? ['Tabs', { screen: name }] : [name];
+    // A form is replaced and not covered, so that leaving one with changes asks first.
     dispatch(FORMS.includes(shown) ? StackActions.replace(screen, params) : CommonActions.navigate(screen, params));
   }
 

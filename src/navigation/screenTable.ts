@@ -36,7 +36,7 @@ import { UploadsScreen } from '../screens/shared/UploadsScreen';
 import type { Routes, ScreenProps } from '../types/routes';
 import { Tabs } from './Tabs';
 
-export type ScreenName = keyof Routes;
+type ScreenName = keyof Routes;
 
 type Entry<Name extends ScreenName> = [path: string, title: string, component: ComponentType<ScreenProps<Name>>];
 
@@ -123,3 +123,14 @@ export const SCREENS: TableRow[] = GROUPS.flatMap(({ roles, screens }) =>
     ([name, [path, title, component]]) => ({ name, path, title, component, roles }) as TableRow,
   ),
 );
+
+export const FORMS: readonly string[] = [
+  'CaseForm',
+  'ProcedureForm',
+  'Handover',
+  'Book',
+  'LeaveForm',
+  'UserForm',
+  'ProviderForm',
+  'Outcome',
+] satisfies ScreenName[];

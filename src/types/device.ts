@@ -21,6 +21,8 @@ export interface Device {
   crashes?: CrashReporter;
   vibrate?(feel: 'success' | 'error' | 'selection'): void;
   hideSplash?(): void;
+  /** Colours what the platform draws by itself, such as scroll bars. */
+  showScheme?(scheme: 'light' | 'dark'): void;
 }
 
 export interface TokenStore {

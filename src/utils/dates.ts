@@ -12,14 +12,14 @@ import {
 import { format } from 'date-fns/format';
 import { isolated } from './text';
 
-/** "4 Jan", with the year when it is not this one. */
+/** "4 Jan", with the year when it is not this one. It never breaks across lines. */
 export function shortDate(date: CalendarDate, today: CalendarDate): string {
-  return formatDate(date, yearOf(date) === yearOf(today) ? 'd MMM' : 'd MMM yyyy');
+  return formatDate(date, yearOf(date) === yearOf(today) ? 'd\u00a0MMM' : 'd\u00a0MMM\u00a0yyyy');
 }
 
 /** "Mon 11 Jan". */
 export function weekdayDate(date: CalendarDate, today: CalendarDate): string {
-  return `${formatDate(date, 'EEE')} ${shortDate(date, today)}`;
+  return `${formatDate(date, 'EEE')}\u00a0${shortDate(date, today)}`;
 }
 
 export function longDate(date: CalendarDate): string {

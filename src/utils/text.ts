@@ -36,7 +36,7 @@ export function orAll<Value>(label: string, options: readonly Option<Value>[]): 
   return [{ value: undefined, label }, ...options];
 }
 
-/** "Northgate · Mon–Fri · 08:00–16:00". */
+/** The city, and under it "Mon–Fri · 08:00–16:00". */
 export function providerText({
   city,
   openWeekdays,
@@ -44,5 +44,6 @@ export function providerText({
 }: Pick<Provider, 'city' | 'openWeekdays' | 'openHours'>): string {
   const names = openWeekdays.map((day) => WEEKDAY_LABELS[day]);
   const inOneRun = names.length > 2 && EVERY_WEEKDAY.join().includes(openWeekdays.join());
-  return dotted(city, inOneRun ? `${names[0]}–${names.at(-1)}` : names.join(', '), openHours.replace('-', '–'));
+  const days = inOneRun ? `${names[0]}–${names.at(-1)}` : names.join(', ');
+  return `${city}\n${dotted(days, openHours.replace('-', '–'))}`;
 }

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAtDesk } from '../../hooks/useTheme';
 import type { Actions } from '../../types/ui';
 import { Button } from './Button';
 import { Inline } from './Stack';
 
-/** A card's actions, which share its width. */
+/** A card's actions. On a phone they share its width. */
 export function ButtonRow({ actions }: { actions: Actions }): ReactElement | null {
+  const atDesk = useAtDesk();
   if (!actions.some(Boolean)) return null;
   return (
     <Inline wrap>
@@ -17,7 +19,7 @@ export function ButtonRow({ actions }: { actions: Actions }): ReactElement | nul
               {...action}
               kind={action.destructive ? 'danger' : 'soft'}
               compact
-              style={styles.button}
+              style={!atDesk && styles.button}
             />
           ),
       )}

@@ -2,7 +2,7 @@ import { Children, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GAP } from '../../constants/theme';
 
-/** Lays its children out in equal columns. Fewer fit when a column would be narrower than `minWidth`. */
+/** Lays its children out in equal columns. With `minWidth` fewer may fit, and a short row is stretched. */
 export function Columns({
   count,
   minWidth,

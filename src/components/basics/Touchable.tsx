@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useTask } from '../../hooks/useTask';
 
@@ -10,11 +10,26 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
 }
 
 /** Everything that can be pressed is one of these. */
-export function Touchable({ onPress, style, children, disabled, ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  onPress,
+  style,
+  children,
+  disabled,
+  role = 'button',
+  ...rest
+}: TouchableProps): ReactElement {
   const [run, busy] = useTask(onPress);
+
+  // A browser presses only real buttons with the space bar.
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ' || role === 'button' || disabled) return;
+    event.preventDefault();
+    run();
+  }
+
   return (
     <Pressable
-      role="button"
+      {...{ role, onKeyDown }}
       {...rest}
       disabled={disabled}
       onPress={run}

@@ -46,7 +46,7 @@ export function LawyerFilter({ lawyerId = '', knownName, onChange }: FilterProps
     onChange(option.value || undefined);
   }
   return (
-    <LookupChip label={lawyerId ? name : EVERYBODY} filtering={!!lawyerId} onChange={change}>
+    <LookupChip label={lawyerId ? name : 'Lawyer'} filtering={!!lawyerId} onChange={change}>
       {(onPick) => <LawyerSheet title="Lawyer" value={lawyerId} none={EVERYBODY} withFormer onPick={onPick} />}
     </LookupChip>
   );

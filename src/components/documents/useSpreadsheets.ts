@@ -11,6 +11,7 @@ const EXPORT_LABELS: Record<ExportKind, string> = {
   people: 'Export people',
   providers: 'Export providers',
   cases: 'Export cases',
+  bookings: 'Export for the provider',
   leave: 'Export leave for payroll',
   insurance: 'Export insurance usage',
 };

@@ -4,7 +4,7 @@ import { usePalette } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useUser';
 import { useApp } from '../../stores/context';
 import type { DateInputProps } from '../../types/device';
-import { weekdayDate } from '../../utils/dates';
+import { longDate, weekdayDate } from '../../utils/dates';
 import { IconButton, InputFrame } from '../basics';
 import { Field, useField, type FieldProps } from './Field';
 
@@ -41,6 +41,8 @@ export function DateBox({ clearable, ...input }: BoxProps): ReactElement {
 export function DateField({ onChoose, ...props }: FieldProps & { onChoose?(date: CalendarDate): void }): ReactElement {
   const { label, optional, onSubmit } = props;
   const { value, onChange, error, disabled } = useField<string>(props);
+  // A browser writes 03/01 or 01/03 as its language has it, so the hint spells the day out.
+  const chosen = wholeDate(value);
 
   function change(typed: string): void {
     const date = wholeDate(typed);
@@ -48,7 +50,7 @@ export function DateField({ onChoose, ...props }: FieldProps & { onChoose?(date:
     if (date) onChoose?.(date);
   }
   return (
-    <Field {...props} error={error}>
+    <Field {...props} error={error} hint={chosen ? longDate(chosen) : props.hint}>
       <DateBox {...{ label, value, onSubmit, disabled }} onChange={change} invalid={!!error} clearable={optional} />
     </Field>
   );

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_CLEARANCE, READABLE } from '../../constants/layout';
 import { BRAND, CORNER, GAP, ON_BRAND } from '../../constants/theme';
-import { PaletteContext } from '../../hooks/useTheme';
+import { PaletteContext, useAtDesk } from '../../hooks/useTheme';
 import { Stack } from '../basics';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -16,9 +16,11 @@ export function BrandSurface({ children, ...rest }: ViewProps): ReactElement {
   );
 }
 
-export function Hero({ children }: { children: ReactNode }): ReactElement {
+function Hero({ children }: { children: ReactNode }): ReactElement {
   return (
-    <BrandSurface style={[styles.hero, { paddingTop: useSafeAreaInsets().top + GAP.gutter }]}>
+    <BrandSurface
+      style={[styles.hero, !useAtDesk() && styles.rounded, { paddingTop: useSafeAreaInsets().top + GAP.gutter }]}
+    >
       <Stack gap="xs" style={styles.column}>
         {children}
       </Stack>
@@ -48,7 +50,8 @@ export function HeroScreen({ hero, children }: { hero: ReactNode; children: Reac
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingBottom: GAP.xxxl + GAP.xs, borderBottomLeftRadius: CORNER.hero, borderBottomRightRadius: CORNER.hero },
+  hero: { paddingBottom: GAP.xxxl + GAP.xs },
+  rounded: { borderBottomLeftRadius: CORNER.hero, borderBottomRightRadius: CORNER.hero },
   column: { ...READABLE, paddingHorizontal: GAP.gutter },
   overlap: { marginTop: -CORNER.hero },
   behindStatusBar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: BRAND.teal },

@@ -75,6 +75,7 @@ function Rows<Item extends { id: string }>({
   return (
     <FlashList
       ref={rows}
+      tabIndex={0}
       data={items}
       keyExtractor={({ id }) => id}
       onLoad={() => setDrawn(true)}

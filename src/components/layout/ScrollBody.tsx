@@ -11,7 +11,7 @@ import { Inline, Stack } from '../basics';
 export function ScrollBody({ children, gap }: { children: ReactNode; gap?: keyof typeof GAP }): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + FLOATING_CLEARANCE;
   return (
-    <KeyboardAwareScrollView bottomOffset={FLOATING_CLEARANCE} keyboardShouldPersistTaps="handled">
+    <KeyboardAwareScrollView tabIndex={0} bottomOffset={FLOATING_CLEARANCE} keyboardShouldPersistTaps="handled">
       <Stack gap={gap} style={[styles.column, { paddingBottom }]}>
         {children}
       </Stack>

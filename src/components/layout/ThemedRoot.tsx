@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,10 +10,12 @@ import { DeskContext, PaletteContext } from '../../hooks/useTheme';
 import { useApp } from '../../stores/context';
 
 export function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
-  const theme = useStore(useApp().preferences, (chosen) => chosen.theme);
+  const { preferences, device } = useApp();
+  const theme = useStore(preferences, (chosen) => chosen.theme);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const palette = PALETTES[theme === 'system' ? system : theme];
   const { left, right } = useSafeAreaInsets();
+  useEffect(() => device.showScheme?.(palette.scheme), [device, palette]);
 
   return (
     <GestureHandlerRootView style={[FILL, { backgroundColor: palette.page, paddingLeft: left, paddingRight: right }]}>

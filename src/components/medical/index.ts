@@ -1,3 +1,4 @@
 export * from './AppointmentCard';
-export * from './CancelAppointment';
+export * from './BookingActions';
 export * from './LeaveCard';
+export * from './useCancellation';

@@ -12,9 +12,13 @@ interface Props<Value> {
 }
 
 export function FilterChip<Value>({ title, options, value, onChange }: Props<Value>): ReactElement {
-  const label = options.find((option) => option.value === value)?.label ?? title;
+  const chosen = value === undefined ? undefined : options.find((option) => option.value === value);
   return (
-    <LookupChip<Value> label={label} filtering={value !== undefined} onChange={(picked) => onChange(picked.value)}>
+    <LookupChip<Value>
+      label={chosen?.label ?? title}
+      filtering={!!chosen}
+      onChange={(picked) => onChange(picked.value)}
+    >
       {(onPick) => <PickerSheet {...{ title, options, value, onPick }} />}
     </LookupChip>
   );

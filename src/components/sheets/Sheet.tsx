@@ -71,6 +71,7 @@ export function Sheet({
           <IconButton label="Close" icon="close" onPress={dismiss} />
         </Inline>
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + GAP.gutter }]}
         >

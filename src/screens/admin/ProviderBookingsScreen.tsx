@@ -1,15 +1,17 @@
-import { countOf } from '@docketwell/domain';
+import { countOf, type Appointment, type AppointmentQuery } from '@docketwell/domain';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/basics';
+import { Button, IconButton, RowCard, StatusPill } from '../../components/basics';
+import { useSpreadsheets } from '../../components/documents';
 import { Callout } from '../../components/feedback';
 import { DateBox, Field, wholeDate } from '../../components/forms';
 import { PagedList, Screen } from '../../components/layout';
-import { AppointmentCard, CancelAppointment } from '../../components/medical';
-import { useConfirm } from '../../components/sheets';
+import { useCancellation } from '../../components/medical';
+import { MenuButton, useConfirm } from '../../components/sheets';
 import { useAppointments } from '../../hooks/data/appointments';
 import { useProvider, useProviderWrites } from '../../hooks/data/providers';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/routes';
+import { longDate } from '../../utils/dates';
 
 export function ProviderBookingsScreen({
   route: {
@@ -20,7 +22,9 @@ export function ProviderBookingsScreen({
   const provider = useProvider(id).data;
   const [typedDate, setTypedDate] = useState('');
   const date = wholeDate(typedDate);
-  const bookings = useAppointments('all', { providerId: id, date, view: date ? undefined : 'upcoming' });
+  const query: AppointmentQuery = { providerId: id, date, view: date ? undefined : 'upcoming' };
+  const bookings = useAppointments('all', query);
+  const exporting = useSpreadsheets().exporting('bookings', query);
 
   async function cancelAll(): Promise<void> {
     const message = 'Each employee is told that their appointment is cancelled.';
@@ -50,6 +54,7 @@ export function ProviderBookingsScreen({
     <Screen
       title="Bookings"
       subtitle={provider?.name}
+      trailing={<IconButton {...exporting} icon="download-outline" />}
       toolbar={
         <Field label="Day" hint={date ? undefined : 'Without a day, every upcoming booking is listed.'}>
           <DateBox label="Day" value={typedDate} onChange={setTypedDate} clearable />
@@ -59,14 +64,24 @@ export function ProviderBookingsScreen({
       <PagedList
         list={bookings}
         header={inactiveNote}
+        groupOf={(booking) => longDate(booking.date)}
         empty={{ icon: 'calendar', title: date ? 'No bookings on that day' : 'No upcoming bookings' }}
       >
-        {(appointment) => (
-          <AppointmentCard appointment={appointment} forAdmin>
-            <CancelAppointment appointment={appointment} />
-          </AppointmentCard>
-        )}
+        {(appointment) => <BookingRow appointment={appointment} />}
       </PagedList>
     </Screen>
+  );
+}
+
+function BookingRow({ appointment }: { appointment: Appointment }): ReactElement {
+  const { time, userName, status } = appointment;
+  const { action } = useCancellation(appointment);
+  return (
+    <RowCard
+      title={time}
+      detail={userName}
+      trailing={<StatusPill status={status} />}
+      control={<MenuButton title={userName} actions={[action]} />}
+    />
   );
 }

@@ -65,12 +65,12 @@ function ProviderForm({ edited }: { edited?: Provider }): ReactElement {
         options={WEEKDAYS}
         hint={edited && 'Changing the days or hours leaves existing bookings as they are.'}
       />
-      {edited && <BookingActions provider={edited} />}
+      {edited && <ProviderActions provider={edited} />}
     </FormScreen>
   );
 }
 
-function BookingActions({ provider: { id, name, active } }: { provider: Provider }): ReactElement {
+function ProviderActions({ provider: { id, name, active } }: { provider: Provider }): ReactElement {
   const navigation = useNavigation();
   const [{ update }, confirm, toast] = [useProviderWrites(), useConfirm(), useToast()];
   const showBookings = (): void => navigation.navigate('ProviderBookings', { id });

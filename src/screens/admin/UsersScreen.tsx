@@ -42,7 +42,7 @@ export function UsersScreen({ route: { params }, navigation }: ScreenProps<'User
             onChange={setRole}
           />
           <FilterChip
-            title="Show"
+            title="Filter"
             options={orAll('Everybody', optionsFrom(VIEW_LABELS))}
             value={params?.show}
             onChange={(show) => navigation.setParams({ show })}

@@ -2,7 +2,7 @@ import { formatMoney, type AppointmentQuery } from '@docketwell/domain';
 import type { ReactElement } from 'react';
 import type { BlankProps } from '../../components/feedback';
 import { PagedList, Screen, type HeaderProps } from '../../components/layout';
-import { AppointmentCard, CancelAppointment } from '../../components/medical';
+import { AppointmentCard, BookingActions } from '../../components/medical';
 import { useAppointments } from '../../hooks/data/appointments';
 import { useMedicalSummary } from '../../hooks/data/benefits';
 import { useThisYear } from '../../hooks/useUser';
@@ -18,7 +18,7 @@ function OwnAppointments({
       <PagedList list={useAppointments('own', query)} empty={empty}>
         {(appointment) => (
           <AppointmentCard appointment={appointment}>
-            {query.view === 'upcoming' && <CancelAppointment appointment={appointment} />}
+            {query.view === 'upcoming' && <BookingActions appointment={appointment} />}
           </AppointmentCard>
         )}
       </PagedList>

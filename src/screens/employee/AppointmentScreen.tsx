@@ -1,19 +1,17 @@
 import { formatMoney, PROVIDER_TYPE_LABELS } from '@docketwell/domain';
 import type { ReactElement } from 'react';
-import { AppText, Button, Card, Facts, Heading, IconTile, RowCard, StatusPill } from '../../components/basics';
+import { AppText, Card, Facts, Heading, IconTile, RowCard, StatusPill } from '../../components/basics';
 import { DocumentRow } from '../../components/documents';
 import { Awaited } from '../../components/feedback';
 import { Screen, ScrollBody } from '../../components/layout';
-import { CancelAppointment } from '../../components/medical';
+import { BookingActions } from '../../components/medical';
 import { PROVIDER_LOOKS } from '../../constants/looks';
 import { useAppointment } from '../../hooks/data/appointments';
-import { useAddToCalendar } from '../../hooks/useHandOver';
 import type { ScreenProps } from '../../types/routes';
 import { longDate } from '../../utils/dates';
 import { dotted } from '../../utils/text';
 
 export function AppointmentScreen({ route: { params } }: ScreenProps<'Appointment'>): ReactElement {
-  const addToCalendar = useAddToCalendar({ kind: 'appointment', id: params.id });
   return (
     <Screen title="Appointment">
       <Awaited read={useAppointment(params.id)}>
@@ -50,8 +48,7 @@ export function AppointmentScreen({ route: { params } }: ScreenProps<'Appointmen
                   </Card>
                 </>
               )}
-              {status === 'Booked' && <Button {...addToCalendar} kind="soft" compact />}
-              <CancelAppointment appointment={appointment} />
+              {status === 'Booked' && <BookingActions appointment={appointment} />}
             </ScrollBody>
           );
         }}

@@ -8,7 +8,7 @@ import { themedStyles, usePalette } from '../../hooks/useTheme';
 
 const BAR_HEIGHT = 12;
 /** The chart keeps this much room around its plot. The frame crops it away. */
-const CHART_PADDING = { top: 18, right: 14, bottom: 12, left: 10 };
+const CHART_PADDING = { top: 18, right: 14, bottom: 34, left: 10 };
 
 export function InsuranceCard({ insurance, onPress }: { insurance: InsuranceBalance; onPress(): void }): ReactElement {
   const [styles, palette] = [useStyles(), usePalette()];
@@ -48,6 +48,7 @@ export function InsuranceCard({ insurance, onPress }: { insurance: InsuranceBala
               barRadius={0}
               barWidthRatio={1}
               legend={false}
+              formatXLabel={() => ''}
               showXAxisLabels={false}
               showYAxisLabels={false}
               showHorizontalGridLines={false}

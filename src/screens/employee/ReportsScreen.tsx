@@ -1,12 +1,14 @@
-import { formatDate } from '@docketwell/domain';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/basics';
 import { DocumentRow } from '../../components/documents';
 import { PagedList, Screen } from '../../components/layout';
 import { useAppointments } from '../../hooks/data/appointments';
+import { useToday } from '../../hooks/useUser';
+import { shortDate } from '../../utils/dates';
 import { dotted } from '../../utils/text';
 
 export function ReportsScreen(): ReactElement {
+  const today = useToday();
   return (
     <Screen title="Reports">
       <PagedList
@@ -20,7 +22,7 @@ export function ReportsScreen(): ReactElement {
         {({ report, providerName, date }) =>
           report && (
             <Card>
-              <DocumentRow document={report} detail={dotted(providerName, formatDate(date))} />
+              <DocumentRow document={report} detail={dotted(providerName, shortDate(date, today))} />
             </Card>
           )
         }

@@ -64,7 +64,7 @@ export function CaseFilters({ filter, counts, lawyerName, onChange }: Props): Re
       )}
       <LawyerFilter lawyerId={lawyerId} knownName={lawyerName} onChange={(next) => onChange({ lawyerId: next })} />
       <FilterChip
-        title="Show"
+        title="Filter"
         options={orAll('All cases', optionsFrom(CASE_VIEW_LABELS))}
         value={view}
         onChange={(next) => onChange({ view: next })}

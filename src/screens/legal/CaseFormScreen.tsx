@@ -5,6 +5,7 @@ import { ChoiceField, DateField, FormScreen, SelectField, TextField } from '../.
 import { AwaitedScreen } from '../../components/layout';
 import { useCase, useCaseWrites } from '../../hooks/data/cases';
 import { useAppForm } from '../../hooks/useAppForm';
+import { useAtDesk } from '../../hooks/useTheme';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/routes';
 import { optionsFrom } from '../../utils/text';
@@ -27,7 +28,7 @@ function Editing({ id, navigation }: Props & { id: string }): ReactElement {
 }
 
 function CaseForm({ edited, navigation }: Props & { edited?: Case }): ReactElement {
-  const [writes, toast] = [useCaseWrites(), useToast()];
+  const [writes, toast, atDesk] = [useCaseWrites(), useToast(), useAtDesk()];
   const form = useAppForm({
     name: `case:${edited?.id}`,
     schema: caseInput,
@@ -48,6 +49,7 @@ function CaseForm({ edited, navigation }: Props & { edited?: Case }): ReactEleme
     onSaved({ id, number }) {
       toast(`Case ${number} saved`);
       if (edited) navigation.goBack();
+      else if (atDesk) navigation.popTo('Cases', { open: id });
       else navigation.replace('Case', { id });
     },
   });

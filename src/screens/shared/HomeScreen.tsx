@@ -50,11 +50,7 @@ export function HomeScreen(): ReactElement {
 
   return (
     <HeroScreen hero={hero}>
-      <Columns
-        role="group"
-        aria-label="Your roles"
-        count={Math.min(areas.length, atDesk && areas.length !== 4 ? 3 : 2)}
-      >
+      <Columns role="group" aria-label="Your roles" count={atDesk && areas.length !== 4 ? 3 : 2} minWidth={140}>
         {areas.map(({ route, ...area }) => (
           <LinkTile key={route} {...area} onPress={() => navigate(route)} />
         ))}

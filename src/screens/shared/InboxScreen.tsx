@@ -1,7 +1,7 @@
 import { noticeLink, type Notice } from '@docketwell/domain';
 import { useLinkTo } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AppText, Button, IconTile, Pill, RowCard } from '../../components/basics';
+import { AppText, Button, IconTile, Inline, Pill, RowCard } from '../../components/basics';
 import { PagedList, Screen } from '../../components/layout';
 import { useHomeCounts } from '../../hooks/data/accounts';
 import { useNotices, useNoticeWrites } from '../../hooks/data/notices';
@@ -43,12 +43,15 @@ export function InboxScreen(): ReactElement {
               leading={<IconTile {...look} {...(notice.readAt && { tint: 'grey' })} />}
               title={title}
               detail={dotted(notice.caseNumber, notice.caseTitle)}
-              trailing={notice.readAt ? undefined : <Pill label="Unread" tint="blue" />}
+
               onPress={notice.readAt && !noticeLink(notice) ? undefined : () => open(notice)}
             >
-              <AppText type="caption" tone="quiet">
-                {dotted(agoText(notice.createdAt, now), notice.actorName)}
-              </AppText>
+              <Inline wrap>
+                {!notice.readAt && <Pill label="Unread" tint="blue" />}
+                <AppText type="caption" tone="quiet">
+                  {dotted(agoText(notice.createdAt, now), notice.actorName)}
+                </AppText>
+              </Inline>
             </RowCard>
           );
         }}

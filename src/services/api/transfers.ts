@@ -30,11 +30,12 @@ export interface Transfers {
 /** A transfer may take as long as it needs, provided that it keeps moving. */
 async function untilStalled<Result>(
   transfer: Transfer,
-  run: (watched: Required<Transfer>) => Promise<Result>,
+  run: (watched: Required<Omit<Transfer, 'patienceMs'>>) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  let deadline = setTimeout(abort, STALL_MS);
+  const { patienceMs = STALL_MS } = transfer;
+  let deadline = setTimeout(abort, patienceMs);
   transfer.signal?.addEventListener('abort', abort);
   if (transfer.signal?.aborted) abort();
 
@@ -43,7 +44,7 @@ async function untilStalled<Result>(
       signal: controller.signal,
       onProgress(bytes) {
         clearTimeout(deadline);
-        deadline = setTimeout(abort, STALL_MS);
+        deadline = setTimeout(abort, patienceMs);
         transfer.onProgress?.(bytes);
       },
     });

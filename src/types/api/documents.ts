@@ -3,6 +3,8 @@ import type { DeviceFile } from '../device';
 
 export interface Transfer {
   signal?: AbortSignal;
+  /** How long it may go without progress: a minute unless set. */
+  patienceMs?: number;
   onProgress?(bytes: number): void;
 }
 

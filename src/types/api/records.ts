@@ -1,4 +1,5 @@
 import type {
+  AppointmentQuery,
   CaseFilter,
   CaseOverview,
   ExportKind,
@@ -15,7 +16,7 @@ import type {
 import type { DeviceFile } from '../device';
 import type { Transfer } from './documents';
 
-export type ExportFilter = CaseFilter | UserQuery | ProviderQuery | { year: number };
+export type ExportFilter = AppointmentQuery | CaseFilter | UserQuery | ProviderQuery | { year: number };
 
 /** What only the real server does: search, the overview, and the files that it reads or writes. */
 export interface RecordsApi {

@@ -54,7 +54,7 @@ function Sections({ legalCase, section: asked, focus, place, onSection }: Props 
   const { id, number, opposingParty } = legalCase;
   const section = CASE_SECTIONS.find((known) => known === asked) ?? 'summary';
   const closed = !!closedProblem(legalCase);
-  const actions = useCaseActions(legalCase);
+  const [actions, atDesk] = [useCaseActions(legalCase), useAtDesk()];
   const attach = useAttach({ place: { caseId: id }, placeName: number });
   const { markSeen } = useCaseWrites();
   useWhenSeen(isNewFor(useUser(), legalCase), () => markSeen(id));
@@ -63,19 +63,23 @@ function Sections({ legalCase, section: asked, focus, place, onSection }: Props 
   const addProcedure: Action = {
     label: 'Add procedure',
     icon: 'add',
-    onPress: () => navigation.navigate('ProcedureForm', { caseId: id }),
+    onPress() {
+      onSection('procedures');
+      navigation.navigate('ProcedureForm', { caseId: id });
+    },
   };
   const addDocument: Action = { label: 'Add document', icon: 'attach', onPress: () => attach() };
-  const mainActions: Partial<Record<CaseSection, Action>> = { procedures: addProcedure, documents: addDocument };
+  // On a phone the floating button would cover the composer.
+  const offersAction = !closed && (atDesk || section !== 'messages');
 
   return (
     <DropArea disabled={closed} onDrop={(dropped) => attach(dropped).then(() => onSection('documents'))}>
       <Screen
         title={legalCase.title}
-        subtitle={dotted(number, useAtDesk() && opposingParty && `against ${isolated(opposingParty)}`)}
+        subtitle={dotted(number, atDesk && opposingParty && `against ${isolated(opposingParty)}`)}
         badge={<StatusPill status={legalCase.status} />}
         place={place}
-        action={!closed && mainActions[section]}
+        action={offersAction && (section === 'documents' ? addDocument : addProcedure)}
         menu={[actions.edit, actions.assign, ...actions.moves, ...actions.records]}
         toolbar={<SectionTabs current={section} unreadMessages={legalCase.unreadMessages} onChange={onSection} />}
       >

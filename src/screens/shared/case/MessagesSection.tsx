@@ -2,6 +2,7 @@ import type { Case, Message } from '@docketwell/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Pill } from '../../../components/basics';
 import { DocumentChip } from '../../../components/documents';
 import { PagedList } from '../../../components/layout';
@@ -30,7 +31,12 @@ export function MessagesSection({
   useWhenSeen(unreadMessages > 0 && lastShown, () => markRead(id, lastShown));
 
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={FILL}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      keyboardVerticalOffset={-useSafeAreaInsets().bottom}
+      style={FILL}
+    >
       <View style={FILL}>
         <PagedList
           thread

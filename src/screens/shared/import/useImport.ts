@@ -1,6 +1,7 @@
 import {
   IMPORT_TOO_LARGE,
   MAX_IMPORT_BYTES,
+  MINUTE_MS,
   refuse,
   SHEET_MIME_TYPES,
   type ImportKind,
@@ -12,6 +13,9 @@ import { useEffect, useState } from 'react';
 import { useApp, useWorkspace } from '../../../stores/context';
 import type { DeviceFile } from '../../../types/device';
 import { problemOf } from '../../../utils/problems';
+
+/** The server is silent while it saves, and giving up on it would not stop it. */
+const LONGEST_IMPORT_MS = 15 * MINUTE_MS;
 
 /** One sending of a file. It is under way until it has a result or a problem. */
 interface Attempt {
@@ -43,7 +47,10 @@ export function useImport(kind: ImportKind): Importing {
     try {
       if (file.sizeBytes > MAX_IMPORT_BYTES) refuse(IMPORT_TOO_LARGE);
       report({
-        result: await records.importFile(kind, file, options, { onProgress: (sentBytes) => report({ sentBytes }) }),
+        result: await records.importFile(kind, file, options, {
+          patienceMs: LONGEST_IMPORT_MS,
+          onProgress: (sentBytes) => report({ sentBytes }),
+        }),
       });
     } catch (error) {
       report({ problem: problemOf(error) });

@@ -25,5 +25,6 @@ export function createBrowserDevice(): Device {
     DateInput,
     DropZone,
     tabs,
+    showScheme: (scheme) => void (document.documentElement.style.colorScheme = scheme),
   };
 }
