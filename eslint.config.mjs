@@ -36,6 +36,7 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx,mts}'],
     ignores: [...TESTS, '{vitest,playwright}.config.*'],
+    extends: [typescript.configs.base],
     languageOptions: { parserOptions: { project: ['./tsconfig.json', './tsconfig.node.json'] } },
     rules: {
       ...typescript.configs.recommendedTypeChecked.at(-1).rules,

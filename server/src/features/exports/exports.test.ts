@@ -156,6 +156,26 @@ test('insurance usage is exact, and says nothing of the visits', async () => {
   });
 });
 
+test('a provider’s bookings for a day hold names and local times, and no reason or cancelled visit', async () => {
+  const clinic = await admin.post('/providers', {
+    name: 'Day clinic',
+    type: 'clinic',
+    city: 'Albany',
+    slotMinutes: 30,
+    openHours: '08:00-16:00',
+  });
+  const book = (start) => employee.post('/appointments', { providerId: clinic.id, start, reason: 'Chest pain' });
+  await book('2027-06-01T13:00:00Z');
+  await book('2027-06-02T13:00:00Z');
+  await employee.post(`/appointments/${(await book('2027-06-01T14:00:00Z')).id}/cancel`);
+
+  const text = (await admin.get(`/exports/bookings?providerId=${clinic.id}&date=2027-06-01`)).toString();
+  expect(text.trim().split('\r\n')).toEqual([
+    'Provider,Date,Time,Full name',
+    `Day clinic,2027-06-01,09:00,${employee.fullName}`,
+  ]);
+});
+
 test('the case export names lawyers without their addresses', async () => {
   const text = (await officer.get('/exports/cases')).toString();
 
@@ -178,7 +198,7 @@ test('each list belongs to one role', async () => {
     admin.raw.post('/imports/cases'),
     officer.raw.post('/imports/people'),
     employee.raw.get('/exports/providers'),
-    ...['people', 'providers', 'leave', 'insurance'].map((kind) => officer.raw.get(`/exports/${kind}`)),
+    ...['people', 'providers', 'bookings', 'leave', 'insurance'].map((kind) => officer.raw.get(`/exports/${kind}`)),
   ]);
 
   expect(answers.map(({ status }) => status)).toEqual(answers.map(() => 403));

@@ -69,5 +69,5 @@ export const ACCOUNT_ROWS = [
   ),
   ...importRows('cases', OFFICERS, csvFile('Title', 'Privileged import')),
   ...exportRows('cases', OFFICERS),
-  ...['people', 'providers', 'leave', 'insurance'].flatMap((kind) => exportRows(kind, ADMINS)),
+  ...['people', 'providers', 'bookings', 'leave', 'insurance'].flatMap((kind) => exportRows(kind, ADMINS)),
 ];
