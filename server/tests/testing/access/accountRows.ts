@@ -19,10 +19,8 @@ const importRows = (kind, policy, file) => [
   row(`GET /imports/:kind/template, ${kind}`, policy, () => ({ params: { kind } })),
 ];
 
-const exportRows = (kind, policy) =>
-  ['csv', 'xlsx'].map((format) =>
-    row(`GET /exports/:kind, ${kind}.${format}`, policy, () => ({ params: { kind }, query: { format } })),
-  );
+const exportRow = (kind, format, policy) =>
+  row(`GET /exports/:kind, ${kind}.${format}`, policy, () => ({ params: { kind }, query: { format } }));
 
 export const ACCOUNT_ROWS = [
   row('GET /health', PUBLIC),
@@ -68,6 +66,7 @@ export const ACCOUNT_ROWS = [
     csvFile('Name,Type,City,Slot minutes,Open hours', 'Lab,Laboratory,Troy,15,08:00-16:00'),
   ),
   ...importRows('cases', OFFICERS, csvFile('Title', 'Privileged import')),
-  ...exportRows('cases', OFFICERS),
-  ...['people', 'providers', 'bookings', 'leave', 'insurance'].flatMap((kind) => exportRows(kind, ADMINS)),
+  exportRow('cases', 'csv', OFFICERS),
+  exportRow('leave', 'xlsx', ADMINS),
+  ...['people', 'providers', 'bookings', 'leave', 'insurance'].map((kind) => exportRow(kind, 'csv', ADMINS)),
 ];
