@@ -14,7 +14,7 @@ export function databaseUrl(name: string): string {
   return url.href;
 }
 
-async function onServer<Result>(work: (client: pg.Client) => Promise<Result>): Promise<Result> {
+export async function onServer<Result>(work: (client: pg.Client) => Promise<Result>): Promise<Result> {
   const client = new pg.Client({
     connectionString: databaseUrl('postgres'),
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
