@@ -37,7 +37,9 @@ export default defineConfig(
     files: ['**/*.{ts,tsx,mts}'],
     ignores: [...TESTS, '{vitest,playwright}.config.*'],
     extends: [typescript.configs.base],
-    languageOptions: { parserOptions: { project: ['./tsconfig.json', './tsconfig.node.json'] } },
+    languageOptions: {
+      parserOptions: { project: ['./tsconfig.json', './tsconfig.node.json', './bench/tsconfig.json'] },
+    },
     rules: {
       ...typescript.configs.recommendedTypeChecked.at(-1).rules,
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],

@@ -31,7 +31,7 @@ const FILE_GONE: Problem = {
 };
 
 /** Any other failure is the server's answer, and waits for the user. */
-export function triesAgainByItself(problem: Problem): boolean {
+function triesAgainByItself(problem: Problem): boolean {
   return isPassing(problem) || problem.status === 401 || problem.status === 429;
 }
 

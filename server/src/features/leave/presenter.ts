@@ -18,7 +18,7 @@ import { ownLeave, routedToCaller, STRANDED, visibleLeave } from './scope';
 
 type Selected = Omit<LeaveRequest, 'balance'> & { allowed: number; taken: number };
 
-export const LEAVE_DATES: Sql = sql`r.id, r.user_id, u.full_name AS user_name, r.start_date, r.end_date, r.working_days, r.status`;
+const LEAVE_DATES: Sql = sql`r.id, r.user_id, u.full_name AS user_name, r.start_date, r.end_date, r.working_days, r.status`;
 export const LEAVE_REQUESTS: Sql = sql`leave_requests r JOIN users u ON u.id = r.user_id`;
 
 const select = sql`
