@@ -122,7 +122,8 @@ export async function startCompany() {
   const people = await hirePeople(server);
   const provider = await people.admin.post('/providers', CLINIC);
   const make = recordMakers(people, provider.id);
-  const noJobs = async () => !(await server.runtime.db.first(sql`SELECT id FROM graphile_worker.jobs`));
+  const noJobs = async () =>
+    !(await server.runtime.db.first(sql`SELECT id FROM graphile_worker.jobs WHERE run_at <= now()`));
 
   return {
     server,
