@@ -14,6 +14,7 @@ const config: ExpoConfig = {
   scheme: 'docketwell',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: appId,

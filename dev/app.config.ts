@@ -9,6 +9,7 @@ export default function configure({ projectRoot }: ConfigContext): ExpoConfig {
     scheme: 'docketwell',
     platforms: ['ios', 'android', 'web'],
     userInterfaceStyle: 'automatic',
+    experiments: { reactCompiler: true },
     web: { output: 'single', lang: 'en', favicon: path.resolve(projectRoot, '../assets/favicon.png') },
   };
 }

@@ -149,3 +149,21 @@ test('filters, search and the overview’s figures narrow the case list', async 
   await officer.sees('Freight claim');
   await officer.seesNo('Warehouse lease');
 });
+
+test('a long list loads as it scrolls, and is where it was after a visit to a case', async ({ legal, open }) => {
+  await Promise.all(
+    Array.from({ length: 60 }, (_, index) => legal.officer.post('/cases', { title: `Claim ${index}` })),
+  );
+  const officer = await open(legal.officer, '/cases');
+  await officer.control('Claim').first().hover();
+  const oldest = officer.control('Warehouse lease');
+  await expect(async () => {
+    await officer.page.mouse.wheel(0, 3000);
+    await expect(oldest).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+
+  await oldest.click();
+  await officer.sees('Key dates');
+  await officer.tap('Back');
+  await expect(oldest).toBeInViewport();
+});

@@ -1,7 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ConnectionBanner } from '../components/feedback';
 import { FILL } from '../constants/layout';
@@ -16,11 +16,18 @@ const Stack = createNativeStackNavigator<Routes>();
 /** At a desk the stack grows all day, like the browser's history. Only its top and its forms stay mounted. */
 const MOUNTED_SCREENS = 5;
 
+/** In a browser, this leaves the hiding of covered screens to `InFront`. */
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
 export function RootStack({ screens }: { screens: TableRow[] }): ReactElement {
   const atDesk = useAtDesk();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        presentation: PRESENTATION,
+        animation: useReducedMotion() ? 'none' : 'default',
+      }}
       screenLayout={({ route, children }) => <NearTop routeKey={route.key}>{children}</NearTop>}
       layout={({ state, navigation, children }) => (
         <View style={styles.shell}>

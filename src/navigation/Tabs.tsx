@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { useAtDesk } from '../hooks/useTheme';
 import { AccountScreen } from '../screens/shared/AccountScreen';
 import { AgendaScreen } from '../screens/shared/AgendaScreen';
@@ -17,13 +16,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
-      // In a browser, a tab that is merely covered could still be reached from the keyboard.
-      // A phone detaches it instead, and would lose the layout of its list under `display: none`.
-      screenOptions={({ navigation, route }) => {
-        const { routes, index } = navigation.getState();
-        const hidden = Platform.OS === 'web' && routes[index]?.key !== route.key;
-        return { headerShown: false, sceneStyle: hidden && { display: 'none' } };
-      }}
+      screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <InFront>{children}</InFront>}
       tabBar={(props) => !atDesk && <TabBar {...props} />}
     >

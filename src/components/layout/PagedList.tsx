@@ -76,6 +76,7 @@ function Rows<Item extends { id: string }>({
     <FlashList
       ref={rows}
       tabIndex={0}
+      drawDistance={250}
       data={items}
       keyExtractor={({ id }) => id}
       onLoad={() => setDrawn(true)}
