@@ -21,18 +21,23 @@ export async function countCasesByStatus(call: Call, filter: CaseFilter): Promis
 
 export const countOfCases = (where: Sql): Sql => sql`(SELECT count(*)::int FROM cases c WHERE ${where})`;
 
-function overdueAndUnread(call: Call, mine: boolean): Sql {
-  return sql`
-    ${countOfCases(casesMatching(call, { mine, view: 'overdue' }))} AS overdue,
-    ${unreadMessageTotal(call.caller, casesMatching(call, { mine }))} AS unread_messages`;
+/** `own` selects the tile's other figure. The unread total takes longest, so it runs beside the rest. */
+async function withOverdueAndUnread<Counts>(call: Call, mine: boolean, own: Sql): Promise<Counts> {
+  const [counts, unread] = await Promise.all([
+    call.db.one<Counts>(sql`SELECT ${own}, ${countOfCases(casesMatching(call, { mine, view: 'overdue' }))} AS overdue`),
+    call.db.one<object>(
+      sql`SELECT ${unreadMessageTotal(call.caller, casesMatching(call, { mine }))} AS unread_messages`,
+    ),
+  ]);
+  return { ...counts, ...unread };
 }
 
 export function countForDepartment(call: Call): Promise<DepartmentCounts> {
-  return call.db.one(sql`
-    SELECT ${countOfCases(casesMatching(call, { view: 'needs_lawyer' }))} AS needs_lawyer, ${overdueAndUnread(call, false)}`);
+  const needsLawyer = casesMatching(call, { view: 'needs_lawyer' });
+  return withOverdueAndUnread(call, false, sql`${countOfCases(needsLawyer)} AS needs_lawyer`);
 }
 
 export function countForLawyer(call: Call): Promise<LawyerCounts> {
   const unopened = sql`${casesMatching(call, { mine: true })} AND c.lawyer_seen_at IS NULL`;
-  return call.db.one(sql`SELECT ${countOfCases(unopened)} AS new_cases, ${overdueAndUnread(call, true)}`);
+  return withOverdueAndUnread(call, true, sql`${countOfCases(unopened)} AS new_cases`);
 }
