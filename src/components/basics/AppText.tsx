@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, Text, type TextProps } from 'react-native';
+import { AccessibilityInfo, Text, type TextProps } from 'react-native';
 import { TYPE } from '../../constants/theme';
-import { usePalette } from '../../hooks/useTheme';
+import { themedStyles } from '../../hooks/useTheme';
 
 interface Props extends TextProps {
   type?: keyof typeof TYPE;
@@ -12,7 +12,7 @@ interface Props extends TextProps {
 }
 
 export function AppText({ type = 'body', tone = 'text', color, paragraph, style, ...rest }: Props): ReactElement {
-  const palette = usePalette();
+  const styles = useStyles();
 
   // A browser speaks an alert by itself, and a phone does not.
   const alert = rest.role === 'alert' && typeof rest.children === 'string' && rest.children;
@@ -24,9 +24,16 @@ export function AppText({ type = 'body', tone = 'text', color, paragraph, style,
     <Text
       selectable={paragraph}
       {...rest}
-      style={[styles[type], !paragraph && styles.aligned, { color: color ?? palette[tone] }, style]}
+      style={[styles[type], !paragraph && styles.aligned, color ? { color } : styles[tone], style]}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...TYPE, aligned: { textAlign: 'left' } });
+const useStyles = themedStyles(({ text, quiet, primary, danger }) => ({
+  ...TYPE,
+  aligned: { textAlign: 'left' },
+  text: { color: text },
+  quiet: { color: quiet },
+  primary: { color: primary },
+  danger: { color: danger },
+}));

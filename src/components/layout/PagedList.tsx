@@ -76,7 +76,8 @@ function Rows<Item extends { id: string }>({
     <FlashList
       ref={rows}
       tabIndex={0}
-      drawDistance={250}
+      // The first frame holds only what is in view.
+      drawDistance={drawn ? 500 : 0}
       data={items}
       keyExtractor={({ id }) => id}
       onLoad={() => setDrawn(true)}
