@@ -1,8 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { API_PATH, MAX_DOCUMENT_BYTES } from '@docketwell/domain';
+import { API_PATH, EVERY_WEEKDAY, MAX_DOCUMENT_BYTES } from '@docketwell/domain';
 import { expect, test } from 'vitest';
-import { startLegalTeam } from '../../dev/testing/legalTeam';
+import { attach, fieldOf, startLegalTeam } from '../../dev/testing/legalTeam';
 import { scanFile } from './testing/scan';
 import { beginUpload } from './testing/slowUpload';
 
@@ -58,6 +58,28 @@ test.for([
 ])('a body that is %s is refused, and leaves no file', async ([, path, body, headers, refusal]) => {
   expect(await post(path, body, headers)).toEqual(refusal);
   await expect.poll(incomingFiles).toEqual([]);
+});
+
+test('null in JSON, and a blank in a query or an upload, leave an optional field unset', async () => {
+  const admin = await server.person(['admin']);
+  const user = { email: 'ada@example.com', fullName: 'Ada', roles: ['employee'] };
+  const provider = { name: 'Riverside', type: 'clinic', city: 'Albany', slotMinutes: 30, openHours: '08:00-16:00' };
+  const { lawyer, caseId, path } = await assignedCase({ description: 'Unpaid rent' });
+  const document = await attach(officer, { caseId, procedureId: '', fileName: '' });
+
+  expect(document).toMatchObject({ procedureId: null, fileName: 'picture.png' });
+  expect(await fieldOf(lawyer, '/cases?q=&status=&lawyerId=', 'id')).toEqual([caseId]);
+  expect(await officer.patch(path, { version: 1, description: null })).toMatchObject({ description: '' });
+  expect(await officer.post(`${path}/messages`, { body: null, documentId: document.id })).toMatchObject({ body: '' });
+  expect(await officer.post('/cases', { title: 'Claim', type: null, description: null })).toMatchObject({
+    type: 'civil',
+    description: '',
+  });
+  expect(await admin.post('/users', { ...user, active: null })).toMatchObject({ active: true });
+  expect(await admin.post('/providers', { ...provider, openWeekdays: null, active: null })).toMatchObject({
+    openWeekdays: EVERY_WEEKDAY,
+    active: true,
+  });
 });
 
 test('an upload whose sender hangs up leaves no file, no record and no error', async () => {

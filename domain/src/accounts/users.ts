@@ -12,6 +12,7 @@ import {
   type Instant,
   type Problem,
 } from '../common';
+import { orDefault } from '../common/fields';
 import { completeRoles, hasRole, ROLES, type Role } from './roles';
 
 export interface User {
@@ -48,7 +49,7 @@ const userFields = {
 export const userInput = z.object({
   ...userFields,
   managerId: userFields.managerId.default(null),
-  active: userFields.active.default(true),
+  active: orDefault(userFields.active, true),
 });
 export type UserInput = z.output<typeof userInput>;
 

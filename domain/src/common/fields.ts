@@ -28,6 +28,14 @@ export function orBlank<Output>(schema: z.ZodType<Output, string>): z.ZodType<Ou
     .pipe(schema.nullable());
 }
 
+/** A field that takes this value when it is left out or null. */
+export function orDefault<Output, Input>(
+  schema: z.ZodType<Output, Input>,
+  fallback: NoInfer<Output>,
+): z.ZodPipe<z.ZodOptional<z.ZodNullable<typeof schema>>, z.ZodTransform<Output, Output | null | undefined>> {
+  return schema.nullish().pipe(z.transform((value) => value ?? fallback));
+}
+
 export function idField(missingMessage = 'Choose one from the list.'): z.ZodUUID {
   return z.uuid({ error: missingMessage }).toLowerCase();
 }

@@ -9,8 +9,10 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
+export const LOST_PLACE = 'This list has lost its place. Load it again.';
+
 export const pageQuery = z.object({
-  cursor: z.string().max(2000).optional(),
+  cursor: z.string(LOST_PLACE).max(2000).optional(),
   limit: wholeNumberField(1, MAX_PAGE_SIZE).optional(),
 });
 export type PageQuery = z.output<typeof pageQuery>;

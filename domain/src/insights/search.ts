@@ -18,5 +18,5 @@ export interface SearchHit {
   at: Instant;
 }
 
-export const searchQuery = pageQuery.extend({ q: searchField });
+export const searchQuery = pageQuery.extend({ q: searchField.default('') });
 export type SearchQuery = z.output<typeof searchQuery>;

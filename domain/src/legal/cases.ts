@@ -12,6 +12,7 @@ import {
   type CalendarDate,
   type Instant,
 } from '../common';
+import { orDefault } from '../common/fields';
 import type { ProcedureKind } from './procedures';
 
 export const CASE_STATUSES = ['Open', 'Assigned', 'InProgress', 'Suspended', 'Closed'] as const;
@@ -100,7 +101,9 @@ const caseFields = {
   courtRef: orBlank(freeText(100)),
   opposingParty: orBlank(freeText(200)),
   type: typeField,
-  description: freeText(10_000),
+  description: freeText(10_000)
+    .nullable()
+    .transform((text) => text ?? ''),
   firstHearingDate: orBlank(calendarDateField),
   lawyerId: orBlank(lawyerField),
 };
@@ -109,7 +112,7 @@ export const caseInput = z.object({
   title: caseFields.title,
   courtRef: caseFields.courtRef.default(null),
   opposingParty: caseFields.opposingParty.default(null),
-  type: caseFields.type.default('civil'),
+  type: orDefault(caseFields.type, 'civil'),
   description: caseFields.description.default(''),
   firstHearingDate: caseFields.firstHearingDate.default(null),
   lawyerId: caseFields.lawyerId.default(null),
@@ -129,7 +132,7 @@ export const handoverInput = z
     toLawyerId: lawyerField,
     /** All of the lawyer's live cases unless set. */
     caseIds: z
-      .array(idField())
+      .array(idField(), 'Choose at least one case.')
       .min(1, 'Choose at least one case.')
       .max(MAX_CHOSEN_FOR_HANDOVER, 'Choose at most 1,000 cases, or hand over all of them.')
       .nullish(),
@@ -163,4 +166,6 @@ export type LawyerQuery = z.output<typeof lawyerQuery>;
 export const MAX_CACHED_CASES = 2000;
 
 /** A device names the cases in its cache, and purges those that the answer leaves out. */
-export const cachedCases = z.object({ caseIds: z.array(idField()).max(MAX_CACHED_CASES) });
+export const cachedCases = z.object({
+  caseIds: z.array(idField(), 'Send a list of case ids.').max(MAX_CACHED_CASES, 'Send at most 2,000 case ids.'),
+});

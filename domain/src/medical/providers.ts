@@ -10,6 +10,7 @@ import {
   type ClockTime,
   type Problem,
 } from '../common';
+import { orDefault } from '../common/fields';
 
 export const PROVIDER_TYPES = ['clinic', 'radiology', 'laboratory'] as const;
 export type ProviderType = (typeof PROVIDER_TYPES)[number];
@@ -80,8 +81,8 @@ const providerFields = {
 
 export const providerInput = z.object({
   ...providerFields,
-  openWeekdays: providerFields.openWeekdays.default([...EVERY_WEEKDAY]),
-  active: providerFields.active.default(true),
+  openWeekdays: orDefault(providerFields.openWeekdays, [...EVERY_WEEKDAY]),
+  active: orDefault(providerFields.active, true),
 });
 export type ProviderInput = z.output<typeof providerInput>;
 

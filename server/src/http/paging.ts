@@ -3,6 +3,7 @@ import {
   DEFAULT_PAGE_SIZE,
   idField,
   invalid,
+  LOST_PLACE,
   refuse,
   type Page,
   type PageQuery,
@@ -27,14 +28,12 @@ export interface Order<Row> {
   keys: SortKey<Row>[];
 }
 
-const BAD_CURSOR = invalid('cursor', 'This list has lost its place. Load it again.');
-
 function cursorValues<Row>({ keys }: Order<Row>, cursor: string): (string | number)[] {
   try {
     const values = z.array(z.unknown()).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
     return keys.map(([, type], index) => CURSOR_VALUES[type].parse(values[index]));
   } catch {
-    return refuse(BAD_CURSOR);
+    return refuse(invalid('cursor', LOST_PLACE));
   }
 }
 

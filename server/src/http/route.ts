@@ -28,18 +28,23 @@ export interface Route {
   handle: Handler<Runtime>;
 }
 
+const ID = idField();
+
+/** A query or a multipart form has no null, so `status=` is how it leaves a field unset. */
+export function withoutBlanks(fields: object): object {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== ''));
+}
+
 export function inputOf(req: Request, res: Response): Input {
   return {
     req,
     res,
     body: (schema) => parseInput(schema, req.body ?? {}),
-    query: (schema) => parseInput(schema, req.query),
+    query: (schema) => parseInput(schema, withoutBlanks(req.query)),
     params: (schema) => parseInput(schema, req.params),
     id: () => ID.safeParse(req.params.id).data ?? refuse(notFound('record')),
   };
 }
-
-const ID = idField();
 
 export function publicRoute(name: Route['name'], handle: Handler<Runtime>): Route {
   return { name, handle: (runtime, input) => limitSignIn(runtime, name, input.req, () => handle(runtime, input)) };

@@ -8,7 +8,7 @@ import { redeemCode, sendCode } from './codes';
 import { endSession, IDLE_LIMIT_MS, refreshSession, startSession, type Client } from './sessions';
 
 const COOKIE = 'docketwell_refresh';
-const tokenBody = z.object({ refreshToken: z.string().max(200).optional() });
+const tokenBody = z.object({ refreshToken: z.string('Send the refresh token as it was given.').max(200).nullish() });
 
 const clientOf = ({ req }: Input): Client => (req.get('X-Client') === 'browser' ? 'browser' : 'phone');
 

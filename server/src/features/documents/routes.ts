@@ -10,7 +10,7 @@ import {
   parseInput,
   ROLES,
 } from '@docketwell/domain';
-import { authorize, createRoute, route, type Route } from '../../http/route';
+import { authorize, createRoute, route, withoutBlanks, type Route } from '../../http/route';
 import { withUpload } from '../../http/upload';
 import { listCaseDocuments, listOpenings, readDocument } from './presenter';
 import { addDocument, deleteDocument, openDocument } from './service';
@@ -22,7 +22,8 @@ export const documentRoutes: Route[] = [
     withUpload(call.files, input, LIMIT, async (upload) => {
       // A transfer can take minutes, and what counts is the caller's access when the file has arrived.
       const onArrival = await authorize(call, input.req, ROLES);
-      return addDocument(onArrival, parseInput(documentInput, { fileName: upload.name, ...input.req.body }), upload);
+      const fields = { fileName: upload.name, ...withoutBlanks(input.req.body as object) };
+      return addDocument(onArrival, parseInput(documentInput, fields), upload);
     }),
   ),
 

@@ -9,6 +9,6 @@ export const messageRoutes: Route[] = [
     sendMessage(call, id(), body(messageInput)),
   ),
   route('POST /cases/:id/messages/read', LEGAL_ROLES, (call, { id, body }) =>
-    markMessagesRead(call, id(), body(readPosition).position),
+    markMessagesRead(call, id(), body(readPosition).position ?? undefined),
   ),
 ];
