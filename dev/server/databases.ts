@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import pg from 'pg';
 import { CONNECT_TIMEOUT_MS } from '../../server/src/db/pool';
-import { SetupError } from '../../server/src/settings';
+import { POSTGRES_ADDRESS, SetupError } from '../../server/src/settings';
 
 // Debian signs a local user in through its socket, and asks for a password over TCP.
 const DEBIAN_SOCKET_DIR = '/var/run/postgresql';
@@ -9,7 +9,11 @@ const LOCAL_SERVER = `postgres://localhost/postgres${existsSync(DEBIAN_SOCKET_DI
 
 /** The address of a database of this name on the server in DATABASE_URL, or on the local one. */
 export function databaseUrl(name: string): string {
-  const url = new URL(process.env.DATABASE_URL || LOCAL_SERVER);
+  const server = process.env.DATABASE_URL || LOCAL_SERVER;
+  if (!POSTGRES_ADDRESS.test(server) || !URL.canParse(server)) {
+    throw new SetupError('DATABASE_URL must be like postgres://user:password@host, with the password percent-encoded.');
+  }
+  const url = new URL(server);
   url.pathname = name;
   return url.href;
 }
@@ -43,6 +47,13 @@ export function ensureDatabase(name: string): Promise<string> {
   });
 }
 
-export async function dropDatabase(name: string): Promise<void> {
-  await onServer((client) => client.query(`DROP DATABASE IF EXISTS ${client.escapeIdentifier(name)} WITH (FORCE)`));
+/** WITH (FORCE) would fail for anybody but a superuser whenever autovacuum is visiting the database. */
+export function dropDatabase(name: string): Promise<void> {
+  return onServer(async (client) => {
+    await client.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+      [name],
+    );
+    await client.query(`DROP DATABASE IF EXISTS ${client.escapeIdentifier(name)}`);
+  });
 }

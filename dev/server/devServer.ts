@@ -45,7 +45,7 @@ async function warnOfLostFiles(runtime: Runtime): Promise<void> {
 
 /** The real server, on a database and a storage folder of its own, mailing to the local mailbox. */
 export async function startDevServer(options: DevOptions, smtpPort: number): Promise<DevServer> {
-  const { empty, reset, lanAddress, ports } = options;
+  const { empty, reset, lanAddress, timeZone, ports } = options;
   const name = empty ? 'docketwell_dev_empty' : 'docketwell_dev';
   if (reset) await dropDatabase(name);
 
@@ -56,7 +56,7 @@ export async function startDevServer(options: DevOptions, smtpPort: number): Pro
     SMTP_URL: `smtp://127.0.0.1:${smtpPort}`,
     MAIL_FROM: 'Docketwell <docketwell@example.com>',
     PUBLIC_URL: `http://localhost:${ports.app}`,
-    TIME_ZONE: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    TIME_ZONE: timeZone,
     PORT: String(ports.api),
     HOST: lanAddress ? '0.0.0.0' : '127.0.0.1',
   });

@@ -10,6 +10,7 @@ export interface DevOptions {
   reset: boolean;
   /** Set when a phone may reach the API and the bundler. */
   lanAddress: string | null;
+  timeZone: string;
   ports: { api: number; app: number; mailbox: number };
 }
 
@@ -42,14 +43,21 @@ export async function readDevOptions(flags: string[], variables: NodeJS.ProcessE
   const unknown = flags.find((flag) => !FLAGS.includes(flag));
   if (unknown) throw new SetupError(`There is no option ${unknown}: use ${FLAGS.join(', ')} or none.`);
 
+  const ports = {
+    api: await freePort(variables, 'PORT', 4000),
+    app: await freePort(variables, 'APP_PORT', 8081),
+    mailbox: await freePort(variables, 'MAILBOX_PORT', 8025),
+  };
+  if (new Set(Object.values(ports)).size < Object.keys(ports).length) {
+    throw new SetupError(
+      `PORT (${ports.api}), APP_PORT (${ports.app}) and MAILBOX_PORT (${ports.mailbox}) must differ.`,
+    );
+  }
   return {
     empty: flags.includes('--empty'),
     reset: flags.includes('--reset'),
     lanAddress: flags.includes('--lan') ? findLanAddress() : null,
-    ports: {
-      api: await freePort(variables, 'PORT', 4000),
-      app: await freePort(variables, 'APP_PORT', 8081),
-      mailbox: await freePort(variables, 'MAILBOX_PORT', 8025),
-    },
+    timeZone: variables.TIME_ZONE || new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    ports,
   };
 }

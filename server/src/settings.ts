@@ -4,6 +4,8 @@ import { z } from 'zod';
 /** A fault that the operator can mend. It is printed as one sentence, with no stack. */
 export class SetupError extends Error {}
 
+export const POSTGRES_ADDRESS = /^postgres(ql)?:\/\//;
+
 export function isLoopback(url: string): boolean {
   return /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
 }
@@ -18,6 +20,7 @@ function isTimeZone(name: string): boolean {
   }
 }
 
+const smtpMessage = 'must be an address such as smtp://user:password@host:587';
 const zoneMessage = 'must be a time zone such as Europe/Paris';
 const secretMessage = 'must hold 32 characters or more';
 const fromMessage = 'must be an address such as Docketwell <docketwell@company.com>';
@@ -25,8 +28,11 @@ const storageMessage = 'must name the folder for uploaded files';
 const portMessage = 'must be a port number';
 
 const environment = z.object({
-  DATABASE_URL: z.string('must be set').regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an address such as smtp://user:password@host:587' }),
+  DATABASE_URL: z.string('must be set').regex(POSTGRES_ADDRESS, 'must start with postgres://'),
+  SMTP_URL: z
+    .string(smtpMessage)
+    .regex(/^smtps?:\/\/./, smtpMessage)
+    .pipe(z.url(smtpMessage)),
   MAIL_FROM: z.string(fromMessage).regex(/^[^\r\n@]+@[^\r\n@]+$/, fromMessage),
   SECRET_KEY: z.string(secretMessage).min(32, secretMessage),
   PUBLIC_URL: z

@@ -35,6 +35,7 @@ test('a database, folder or port that cannot be used stops the start with the na
   const faults = [
     ['DATABASE_URL', away.url],
     ['DATABASE_URL', `postgres://user:100%@127.0.0.1:${away.port}/docketwell`],
+    ['SMTP_URL', 'smtp:localhost'],
     ['STORAGE_DIR', join(process.execPath, 'storage')],
     ['PORT', String(away.port)],
   ];

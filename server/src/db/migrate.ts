@@ -28,10 +28,15 @@ const MIGRATIONS: Record<string, string> = {
   '008-imports': imports,
 };
 
-async function refuseUnfitDatabase(db: Queries, executed: string[]): Promise<void> {
-  const { serverEncoding } = await db.one<{ serverEncoding: string }>(sql`SHOW server_encoding`);
-  if (serverEncoding !== 'UTF8') throw new SetupError('DATABASE_URL must name a database whose encoding is UTF8.');
+async function refuseUnfitDatabase(db: Queries): Promise<void> {
+  const { encoding, mayCreate } = await db.one<{ encoding: string; mayCreate: boolean }>(sql`
+    SELECT current_setting('server_encoding') AS encoding,
+      has_database_privilege(current_database(), 'CREATE') AND has_schema_privilege(current_schema(), 'CREATE') AS may_create`);
+  if (encoding !== 'UTF8') throw new SetupError('DATABASE_URL must name a database whose encoding is UTF8.');
+  if (!mayCreate) throw new SetupError('DATABASE_URL must name a database that its user owns.');
+}
 
+function refuseNewerDatabase(executed: string[]): void {
   const unknown = executed.find((name) => !(name in MIGRATIONS));
   if (unknown) throw new SetupError(`A newer release has migrated this database (${unknown}): run that release.`);
 }
@@ -53,7 +58,8 @@ export async function migrate({ db, settings, log }: Services): Promise<void> {
   try {
     await db.transaction(async () => {
       await takeTurn(db, 'migrate');
-      await refuseUnfitDatabase(db, await storage.executed());
+      await refuseUnfitDatabase(db);
+      refuseNewerDatabase(await storage.executed());
       await runMigrations({ pgPool, logger: jobLogger(log) });
       await umzug.up();
     });
