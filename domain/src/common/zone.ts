@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import { DAY_MS, MINUTE_MS, type CalendarDate, type ClockTime } from './calendar';
+import { DAY_MS, MINUTE_MS, plusDays, type CalendarDate, type ClockTime } from './calendar';
 
 // These need the runtime's zone data, which phones may lack. The app shows what the server states instead.
 
@@ -20,4 +20,13 @@ export function instantAt(date: CalendarDate, time: ClockTime, timeZone: string)
   const after = offsetAt(asUtc + DAY_MS);
   const offset = [before, after].find((candidate) => offsetAt(asUtc - candidate) === candidate) ?? before;
   return new Date(asUtc - offset);
+}
+
+export function startOfDay(date: CalendarDate, timeZone: string): Date {
+  return instantAt(date, '00:00', timeZone);
+}
+
+/** The first instant that is no longer on this date. */
+export function endOfDay(date: CalendarDate, timeZone: string): Date {
+  return startOfDay(plusDays(date, 1), timeZone);
 }

@@ -4,7 +4,6 @@ import {
   conflict,
   instantAt,
   MINUTE_MS,
-  plusDays,
   wallClock,
   weekdayOf,
   type CalendarDate,
@@ -12,6 +11,7 @@ import {
   type Instant,
   type Problem,
 } from '../common';
+import { endOfDay } from '../common/zone';
 import { END_OF_DAY, openingTimes, type Provider } from './providers';
 
 export interface Span {
@@ -50,8 +50,7 @@ function closingMs(date: CalendarDate, closes: ClockTime, timeZone: string): num
     const clock = wallClock(new Date(ms), timeZone);
     return `${clock.date} ${clock.time}` >= `${date} ${closes}`;
   }
-  const stated =
-    closes === END_OF_DAY ? instantAt(plusDays(date, 1), '00:00', timeZone) : instantAt(date, closes, timeZone);
+  const stated = closes === END_OF_DAY ? endOfDay(date, timeZone) : instantAt(date, closes, timeZone);
 
   // When the clocks jump over the closing time, the provider closes at the jump.
   let closing = stated.getTime();

@@ -1,4 +1,4 @@
-import { hasRole, instantAt, LEGAL_ROLES, plusDays, type AgendaQuery, type CalendarDate } from '@docketwell/domain';
+import { endOfDay, hasRole, LEGAL_ROLES, startOfDay, type AgendaQuery, type CalendarDate } from '@docketwell/domain';
 import type { Call } from '../../call';
 import { allOf, anyOf, sql, type Sql } from '../../db/sql';
 import { ownAppointments } from '../appointments/scope';
@@ -42,8 +42,8 @@ function appointments({ caller, settings: { timeZone } }: Call, { from, to }: Ra
     FROM appointments a JOIN providers p ON p.id = a.provider_id, timezone(${timeZone}, a.start) AS local
     WHERE ${allOf(
       ownAppointments(caller),
-      sql`a.status = 'Booked' AND a.start >= ${instantAt(from, '00:00', timeZone)}`,
-      to && sql`a.start < ${instantAt(plusDays(to, 1), '00:00', timeZone)}`,
+      sql`a.status = 'Booked' AND a.start >= ${startOfDay(from, timeZone)}`,
+      to && sql`a.start < ${endOfDay(to, timeZone)}`,
     )}`;
 }
 

@@ -1,8 +1,8 @@
 import {
-  instantAt,
+  endOfDay,
   notFound,
-  plusDays,
   refuse,
+  startOfDay,
   toMoney,
   wallClock,
   type Appointment,
@@ -48,8 +48,7 @@ export function appointmentsMatching(call: Call, { view, year, date, providerId,
   return allOf(
     view && APPOINTMENT_VIEWS[view](call.clock()),
     year && sql`a.year = ${year}`,
-    date &&
-      sql`a.start >= ${instantAt(date, '00:00', timeZone)} AND a.start < ${instantAt(plusDays(date, 1), '00:00', timeZone)}`,
+    date && sql`a.start >= ${startOfDay(date, timeZone)} AND a.start < ${endOfDay(date, timeZone)}`,
     providerId && sql`a.provider_id = ${providerId}`,
     q && matchesSearch(sql`u.search_text`, q),
   );

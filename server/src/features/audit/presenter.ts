@@ -1,4 +1,4 @@
-import { instantAt, plusDays, type AuditEntry, type AuditQuery, type Page, type PageQuery } from '@docketwell/domain';
+import { endOfDay, startOfDay, type AuditEntry, type AuditQuery, type Page, type PageQuery } from '@docketwell/domain';
 import type { Call } from '../../call';
 import { allOf, sql, type Sql } from '../../db/sql';
 import { mapPage, readPage } from '../../http/paging';
@@ -30,8 +30,8 @@ export function listAdminAudit(call: Call, query: AuditQuery): Promise<Page<Audi
       entityId && sql`a.entity_id = ${entityId}`,
       userId && sql`a.user_id = ${userId}`,
       subjectId && sql`a.subject_id = ${subjectId}`,
-      from && sql`a.at >= ${instantAt(from, '00:00', timeZone)}`,
-      to && sql`a.at < ${instantAt(plusDays(to, 1), '00:00', timeZone)}`,
+      from && sql`a.at >= ${startOfDay(from, timeZone)}`,
+      to && sql`a.at < ${endOfDay(to, timeZone)}`,
     ),
   );
 }

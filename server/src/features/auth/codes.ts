@@ -4,11 +4,10 @@ import {
   CODE_LIFE_MINUTES,
   CODE_RESEND_SECONDS,
   countOf,
+  endOfDay,
   enforce,
-  instantAt,
   MINUTE_MS,
   NOT_INVITED,
-  plusDays,
   ProblemError,
   refuse,
   WRONG_CODE,
@@ -67,7 +66,7 @@ async function storeCode(services: Services, email: string, codeHash: string): P
 
   enforce(lockProblem(gate, now));
   if (unusedCodes >= MAX_UNUSED_CODES) {
-    const tomorrow = instantAt(plusDays(today, 1), '00:00', services.settings.timeZone);
+    const tomorrow = endOfDay(today, services.settings.timeZone);
     enforce(
       waitProblem(
         now,

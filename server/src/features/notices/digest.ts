@@ -1,4 +1,13 @@
-import { hasRole, instantAt, LINKS, plusDays, wallClock, type Actor, type CalendarDate } from '@docketwell/domain';
+import {
+  endOfDay,
+  hasRole,
+  LINKS,
+  plusDays,
+  startOfDay,
+  wallClock,
+  type Actor,
+  type CalendarDate,
+} from '@docketwell/domain';
 import { sql } from '../../db/sql';
 import { addJobs } from '../../jobs/queue';
 import type { Services } from '../../services';
@@ -31,11 +40,12 @@ function dueCases({ db }: Services, today: CalendarDate): Promise<DueCase[]> {
 }
 
 function recipients({ db, settings }: Services, today: CalendarDate): Promise<Recipient[]> {
-  const midnightIn = (days: number): Date => instantAt(plusDays(today, days), '00:00', settings.timeZone);
+  const tomorrow = plusDays(today, 1);
   return db.all(sql`
     SELECT u.id, u.email, u.roles, EXISTS (
       SELECT FROM appointments a
-      WHERE a.user_id = u.id AND a.status = 'Booked' AND a.start >= ${midnightIn(1)} AND a.start < ${midnightIn(2)}
+      WHERE a.user_id = u.id AND a.status = 'Booked'
+        AND a.start >= ${startOfDay(tomorrow, settings.timeZone)} AND a.start < ${endOfDay(tomorrow, settings.timeZone)}
     ) AS has_appointment
     FROM users u WHERE ${wantsMail('digest')}`);
 }

@@ -1,10 +1,11 @@
 import {
+  endOfDay,
   FREE_DAY_SEARCH,
-  instantAt,
   plusDays,
   PROVIDER_INACTIVE,
   refuse,
   slotsOn,
+  startOfDay,
   type CalendarDate,
   type DaySlots,
   type Span,
@@ -16,8 +17,8 @@ import { readProvider } from './presenter';
 
 async function bookedSpansOn({ db, settings }: Call, providerId: string, date: CalendarDate): Promise<Span[]> {
   const day = {
-    start: instantAt(date, '00:00', settings.timeZone),
-    end: instantAt(plusDays(date, 1), '00:00', settings.timeZone),
+    start: startOfDay(date, settings.timeZone),
+    end: endOfDay(date, settings.timeZone),
   };
   const booked = await db.all<{ start: string; end: string }>(
     sql`SELECT a.start, a."end" FROM appointments a WHERE a.provider_id = ${providerId} AND ${bookedDuring(day)}`,
