@@ -27,7 +27,7 @@ test('every wrong setting is named at once, and its value is not shown', async (
   expect(output).not.toContain('hunter2');
 });
 
-test('a database, folder or port that cannot be used stops the start with the name of its setting', async () => {
+test('an address, zone, folder or port that cannot be used stops the start with the name of its setting', async () => {
   const { env } = await openSite();
   const away = await relayDatabase(env);
   away.cut();
@@ -36,6 +36,8 @@ test('a database, folder or port that cannot be used stops the start with the na
     ['DATABASE_URL', away.url],
     ['DATABASE_URL', `postgres://user:100%@127.0.0.1:${away.port}/docketwell`],
     ['SMTP_URL', 'smtp:localhost'],
+    // Node still knows this name, and PostgreSQL no longer does.
+    ['TIME_ZONE', 'US/Pacific-New'],
     ['STORAGE_DIR', join(process.execPath, 'storage')],
     ['PORT', String(away.port)],
   ];

@@ -28,12 +28,18 @@ const MIGRATIONS: Record<string, string> = {
   '008-imports': imports,
 };
 
-async function refuseUnfitDatabase(db: Queries): Promise<void> {
-  const { encoding, mayCreate } = await db.one<{ encoding: string; mayCreate: boolean }>(sql`
+async function refuseUnfitDatabase(db: Queries, timeZone: string): Promise<void> {
+  const { encoding, mayCreate, knowsZone } = await db.one<{
+    encoding: string;
+    mayCreate: boolean;
+    knowsZone: boolean;
+  }>(sql`
     SELECT current_setting('server_encoding') AS encoding,
-      has_database_privilege(current_database(), 'CREATE') AND has_schema_privilege(current_schema(), 'CREATE') AS may_create`);
+      has_database_privilege(current_database(), 'CREATE') AND has_schema_privilege(current_schema(), 'CREATE') AS may_create,
+      EXISTS (SELECT FROM pg_timezone_names WHERE lower(name) = lower(${timeZone})) AS knows_zone`);
   if (encoding !== 'UTF8') throw new SetupError('DATABASE_URL must name a database whose encoding is UTF8.');
   if (!mayCreate) throw new SetupError('DATABASE_URL must name a database that its user owns.');
+  if (!knowsZone) throw new SetupError(`PostgreSQL does not know ${timeZone}: set TIME_ZONE to its current name.`);
 }
 
 function refuseNewerDatabase(executed: string[]): void {
@@ -58,7 +64,7 @@ export async function migrate({ db, settings, log }: Services): Promise<void> {
   try {
     await db.transaction(async () => {
       await takeTurn(db, 'migrate');
-      await refuseUnfitDatabase(db);
+      await refuseUnfitDatabase(db, settings.timeZone);
       refuseNewerDatabase(await storage.executed());
       await runMigrations({ pgPool, logger: jobLogger(log) });
       await umzug.up();
