@@ -1,11 +1,4 @@
-import {
-  wallClock,
-  type AuditEntry,
-  type AuditValue,
-  type AuditValues,
-  type Page,
-  type PageQuery,
-} from '@docketwell/domain';
+import { wallClock, type AuditEntry, type Page, type PageQuery } from '@docketwell/domain';
 import type { Api } from '../../src/types/api';
 import type { Call, Routes } from './call';
 import { pageOf, where } from './lists';
@@ -24,19 +17,6 @@ export function audit({ auditEntries, caller, now }: Call, draft: AuditDraft): v
     at: now,
     ...draft,
   });
-}
-
-/** The old and new values of the fields that really change, or null when none does. */
-export function changeOf<Field extends string>(
-  stored: NoInfer<Record<Field, AuditValue>>,
-  wanted: Partial<Record<Field, AuditValue>>,
-): { before: AuditValues; after: AuditValues } | null {
-  const fields = (Object.keys(wanted) as Field[]).filter(
-    (field) => JSON.stringify(wanted[field]) !== JSON.stringify(stored[field]),
-  );
-  const valuesIn = (source: typeof wanted): AuditValues =>
-    Object.fromEntries(fields.map((field) => [field, source[field] ?? null]));
-  return fields.length > 0 ? { before: valuesIn(stored), after: valuesIn(wanted) } : null;
 }
 
 export function auditPage(call: Call, rows: AuditRow[], query: PageQuery): Page<AuditEntry> {

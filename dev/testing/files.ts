@@ -1,6 +1,4 @@
-import { on } from 'node:events';
 import { buffer } from 'node:stream/consumers';
-import { promisify } from 'node:util';
 import { crc32, deflateSync } from 'node:zlib';
 import { ZipArchive } from 'archiver';
 import { PDFDocument } from 'pdf-lib';
@@ -49,10 +47,10 @@ export async function zipFile(entries: Record<string, string>, name = 'archive.z
 
 /** Each entry as `[name, bytes]`, in the archive's order. */
 export async function unzip(bytes: Buffer) {
-  const zip = await promisify(yauzl.fromBuffer)(bytes);
+  const zip = await yauzl.fromBufferPromise(bytes);
   const entries = [];
-  for await (const [entry] of on(zip, 'entry', { close: ['end'] })) {
-    entries.push([entry.fileName, await buffer(await promisify(zip.openReadStream).call(zip, entry))]);
+  for await (const entry of zip.eachEntry()) {
+    entries.push([entry.fileName, await buffer(await zip.openReadStreamPromise(entry))]);
   }
   return entries;
 }

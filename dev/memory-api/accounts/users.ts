@@ -1,5 +1,6 @@
 import {
   actsAs,
+  changeOf,
   EMAIL_TAKEN,
   enforce,
   hasRole,
@@ -17,7 +18,7 @@ import {
 } from '@docketwell/domain';
 import type { Api } from '../../../src/types/api';
 import { notify } from '../agenda/notices';
-import { audit, changeOf } from '../audit';
+import { audit } from '../audit';
 import { createOnce, type Call, type Moment, type Routes } from '../call';
 import { ascending, byId, matchesSearch, pageOf, where } from '../lists';
 import { cancelUpcoming } from '../medical/appointments';

@@ -1,6 +1,6 @@
-import type { AuditAction, CaseStatus } from '@docketwell/domain';
+import { changeOf, type AuditAction, type CaseStatus } from '@docketwell/domain';
 import { notify, type NoticeDraft } from '../agenda/notices';
-import { audit, changeOf, type AuditDraft } from '../audit';
+import { audit, type AuditDraft } from '../audit';
 import type { Call } from '../call';
 import { seesCase } from '../scopes';
 import type { CaseRow } from '../tables';

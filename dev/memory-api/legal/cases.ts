@@ -3,6 +3,7 @@ import {
   caseChanges,
   caseInput,
   caseNumber,
+  changeOf,
   enforce,
   handoverInput,
   handoverProblem,
@@ -23,7 +24,7 @@ import {
 } from '@docketwell/domain';
 import type { Api } from '../../../src/types/api';
 import { markNoticesRead, notify, retractNotices } from '../agenda/notices';
-import { auditPage, changeOf } from '../audit';
+import { auditPage } from '../audit';
 import { createOnce, type Call, type Routes } from '../call';
 import { byId, pageOf, where } from '../lists';
 import { inCase, nameOf, requireCase, requireLiveCase, visibleCases } from '../scopes';

@@ -1,4 +1,5 @@
 import {
+  changeOf,
   keyDateDetails,
   keyDateTitle,
   LEGAL_ROLES,
@@ -8,7 +9,6 @@ import {
   type KeyDateDetails,
 } from '@docketwell/domain';
 import type { Api } from '../../../src/types/api';
-import { changeOf } from '../audit';
 import type { Call, Routes } from '../call';
 import { ascending, pageOf, required, where } from '../lists';
 import { inCase, inVisibleCases, requireLiveCase } from '../scopes';

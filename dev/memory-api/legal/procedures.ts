@@ -1,4 +1,5 @@
 import {
+  changeOf,
   enforce,
   hearingAheadDate,
   KEY_DATE_GONE,
@@ -16,7 +17,6 @@ import {
 } from '@docketwell/domain';
 import type { Api } from '../../../src/types/api';
 import { retractNotices } from '../agenda/notices';
-import { changeOf } from '../audit';
 import { createOnce, type Call, type Routes } from '../call';
 import { byId, descending, pageOf, required, where } from '../lists';
 import { documentLinks, inCase, inVisibleCases, requireLiveCase, userOf } from '../scopes';

@@ -1,6 +1,7 @@
 import {
   bookingInput,
   cancellationProblem,
+  changeOf,
   enforce,
   offeredSpanAt,
   outcomeInput,
@@ -26,7 +27,7 @@ import {
 } from '@docketwell/domain';
 import type { Api } from '../../../src/types/api';
 import { notify } from '../agenda/notices';
-import { audit, changeOf } from '../audit';
+import { audit } from '../audit';
 import { createOnce, type Call, type Routes } from '../call';
 import { ascending, descending, matchesSearch, pageOf, required, where } from '../lists';
 import { documentLinks, own, userOf, visibleAppointments } from '../scopes';

@@ -1,6 +1,7 @@
 import {
   benefitChangeProblem,
   benefitInput,
+  changeOf,
   enforce,
   hasRole,
   insuranceBalance,
@@ -14,7 +15,7 @@ import {
 } from '@docketwell/domain';
 import type { Api } from '../../../src/types/api';
 import { listUsers } from '../accounts/users';
-import { audit, changeOf } from '../audit';
+import { audit } from '../audit';
 import type { Call, Routes } from '../call';
 import { pageOf, where } from '../lists';
 import { approverOf, own, userOf } from '../scopes';

@@ -1,4 +1,5 @@
 import {
+  changeOf,
   enforce,
   FREE_DAY_SEARCH,
   hasRole,
@@ -15,7 +16,7 @@ import {
   type ProviderInput,
 } from '@docketwell/domain';
 import type { Api } from '../../../src/types/api';
-import { audit, changeOf } from '../audit';
+import { audit } from '../audit';
 import { createOnce, type Call, type Routes } from '../call';
 import { ascending, matchesSearch, pageOf, required, where } from '../lists';
 import { insert } from '../tables';

@@ -50,6 +50,26 @@ export interface AuditEntry {
   after: AuditValues | null;
 }
 
+export interface AuditChange {
+  before: AuditValues;
+  after: AuditValues;
+}
+
+/** The old and new values of the fields that really change, or null when none does. */
+export function changeOf<Wanted extends { [Field in keyof Wanted]?: AuditValue }>(
+  stored: NoInfer<Record<keyof Wanted, AuditValue>>,
+  wanted: Wanted,
+): AuditChange | null {
+  const change: AuditChange = { before: {}, after: {} };
+  for (const field of Object.keys(wanted) as (keyof Wanted & string)[]) {
+    const value = wanted[field];
+    if (value === undefined || JSON.stringify(value) === JSON.stringify(stored[field])) continue;
+    change.before[field] = stored[field];
+    change.after[field] = value;
+  }
+  return Object.keys(change.after).length > 0 ? change : null;
+}
+
 export const auditQuery = pageQuery.extend({
   entity: z.enum(ADMIN_AUDIT_ENTITIES, 'Choose a kind of record from the list.').optional(),
   entityId: idField().optional(),

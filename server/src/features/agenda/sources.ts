@@ -5,8 +5,7 @@ import { ownAppointments } from '../appointments/scope';
 import { LIVE } from '../cases/filters';
 import { visibleCases } from '../cases/scope';
 import { ON_AGENDA } from '../key-dates/scope';
-import { LEAVE_REQUESTS } from '../leave/presenter';
-import { ownLeave } from '../leave/scope';
+import { LEAVE_REQUESTS, ownLeave } from '../leave/scope';
 
 // Each source selects the same columns: id, kind, date, last_date, time ('' for none), and its own fields as `facts`.
 

@@ -15,7 +15,8 @@ import { sql } from '../../db/sql';
 import { createOnce } from '../../http/idempotency';
 import { audit } from '../audit/record';
 import { lockProvider } from '../providers/service';
-import { hintMedicalChange, lockCaller } from '../users/standing';
+import { lockCaller } from '../users/locks';
+import { hintMedicalChange } from '../users/standing';
 import { readAppointment } from './presenter';
 import { bookedDuring } from './scope';
 

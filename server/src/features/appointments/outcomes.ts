@@ -1,7 +1,7 @@
-import { enforce, outcomeInput, outcomeProblem, parseInput, type Appointment } from '@docketwell/domain';
+import { changeOf, enforce, outcomeInput, outcomeProblem, parseInput, type Appointment } from '@docketwell/domain';
 import type { Call } from '../../call';
-import { audit, changeOf } from '../audit/record';
-import { lockAccounts } from '../users/service';
+import { audit } from '../audit/record';
+import { lockAccounts } from '../users/locks';
 import { hintMedicalChange } from '../users/standing';
 import { readAppointment } from './presenter';
 import { lockAppointment } from './scope';

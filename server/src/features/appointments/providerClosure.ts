@@ -1,6 +1,6 @@
 import type { Call } from '../../call';
 import { lockProvider } from '../providers/service';
-import { lockAccounts } from '../users/service';
+import { lockAccounts } from '../users/locks';
 import { cancelUpcomingAppointments } from './cancellation';
 
 export function cancelProviderBookings(call: Call, providerId: string): Promise<{ cancelled: number }> {

@@ -3,7 +3,7 @@ import type { Call } from '../../call';
 import { FOR_WRITING } from '../../db/locks';
 import type { AppointmentRow } from '../../db/models/medical';
 import { anyOf, sql, type Sql } from '../../db/sql';
-import { lockUser } from '../users/standing';
+import { lockUser } from '../users/locks';
 
 /** Which appointments `a` the actor may see. The presenter still hides the reason from everybody but its employee. */
 export function visibleAppointments(actor: Actor): Sql {

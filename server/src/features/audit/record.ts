@@ -1,15 +1,9 @@
-import { isDeepStrictEqual } from 'node:util';
-import type { AuditAction, AuditEntity, AuditValue, AuditValues } from '@docketwell/domain';
+import type { AuditAction, AuditChange, AuditEntity } from '@docketwell/domain';
 import type { Caller } from '../../call';
 import { sql } from '../../db/sql';
 import type { Services } from '../../services';
 
-export interface Change {
-  before: AuditValues;
-  after: AuditValues;
-}
-
-export interface AuditDraft extends Partial<Change> {
+export interface AuditDraft extends Partial<AuditChange> {
   entity: AuditEntity;
   entityId: string;
   action: AuditAction;
@@ -28,19 +22,4 @@ export async function audit(
     SELECT entry.*, ${caller?.id ?? null}::uuid, ${clock()}::timestamptz
     FROM json_to_recordset(${JSON.stringify([entries].flat())})
       AS entry (entity text, "entityId" uuid, action text, "caseId" uuid, "subjectId" uuid, before json, after json)`);
-}
-
-/** The old and new values of the fields that really change, or null when none does. */
-export function changeOf<Wanted extends { [Field in keyof Wanted]?: AuditValue }>(
-  stored: NoInfer<Record<keyof Wanted, AuditValue>>,
-  wanted: Wanted,
-): Change | null {
-  const change: Change = { before: {}, after: {} };
-  for (const field of Object.keys(wanted) as (keyof Wanted & string)[]) {
-    const value = wanted[field];
-    if (value === undefined || isDeepStrictEqual(value, stored[field])) continue;
-    change.before[field] = stored[field];
-    change.after[field] = value;
-  }
-  return Object.keys(change.after).length > 0 ? change : null;
 }

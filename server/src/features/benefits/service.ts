@@ -9,8 +9,8 @@ import {
 } from '@docketwell/domain';
 import type { Call } from '../../call';
 import { sql, type Sql } from '../../db/sql';
-import { lockAccounts } from '../users/service';
-import { actingAs, lockUser } from '../users/standing';
+import { lockAccounts, lockUser } from '../users/locks';
+import { actingAs } from '../users/standing';
 import { employeeWithoutBenefit } from './presenter';
 import { readBenefitInUse, readEarlierCosts } from './usage';
 import { announceBenefits, saveBenefits } from './writes';

@@ -2,7 +2,7 @@ import { afterAll, expect, test } from 'vitest';
 import { BENEFIT, setUpMedical } from '../../../../dev/testing/medical';
 import { queueBehind } from '../../../../dev/testing/races';
 import { startTestServer } from '../../../../dev/testing/testServer';
-import { lockAccounts } from '../users/service';
+import { lockAccounts } from '../users/locks';
 
 const server = await startTestServer();
 afterAll(server.stop);

@@ -1,7 +1,7 @@
-import { toMoney, type BenefitInput } from '@docketwell/domain';
+import { changeOf, toMoney, type BenefitInput } from '@docketwell/domain';
 import type { Call } from '../../call';
 import { sql } from '../../db/sql';
-import { audit, changeOf, type AuditDraft } from '../audit/record';
+import { audit, type AuditDraft } from '../audit/record';
 import { hintMedicalChange } from '../users/standing';
 
 export interface BenefitChange {

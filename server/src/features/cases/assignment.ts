@@ -1,4 +1,5 @@
 import {
+  changeOf,
   countOf,
   enforce,
   handoverProblem,
@@ -10,7 +11,7 @@ import {
 import type { Call } from '../../call';
 import type { CaseRow } from '../../db/models/legal';
 import { allOf, sql } from '../../db/sql';
-import { audit, changeOf, type AuditDraft } from '../audit/record';
+import { audit, type AuditDraft } from '../audit/record';
 import { mailNotice, notify, retractAssignments } from '../notices/notify';
 import { idsActingAs } from '../users/standing';
 import { LIVE } from './filters';

@@ -1,4 +1,5 @@
 import {
+  changeOf,
   enforce,
   isNewFor,
   LAWYER_NEVER_CLEARED,
@@ -15,7 +16,7 @@ import type { Call } from '../../call';
 import type { CaseRow } from '../../db/models/legal';
 import { searchTextOf, sql } from '../../db/sql';
 import { createOnce } from '../../http/idempotency';
-import { audit, changeOf, type AuditDraft } from '../audit/record';
+import { audit, type AuditDraft } from '../audit/record';
 import { datesOfCase, syncFirstHearing } from '../key-dates/sync';
 import { markNoticesRead } from '../notices/notify';
 import { addToSearch, caseEntry, updateInSearch } from '../search/entries';
@@ -70,7 +71,7 @@ export async function editCase(call: Call, id: string, { version, lawyerId, ...f
 
     legalCase.set(fields);
     if (change) await auditCase(call, legalCase, { action: 'update', ...change });
-    await updateInSearch(call.db, [caseEntry(legalCase)]);
+    await updateInSearch(call.db, caseEntry(legalCase));
     await syncFirstHearing(call, legalCase);
     const dates = await datesOfCase(call, id);
     await recordActivity(call, legalCase, { ...dates, searchText: caseSearchText(legalCase), version: version + 1 });
@@ -79,7 +80,7 @@ export async function editCase(call: Call, id: string, { version, lawyerId, ...f
   return readCase(call, id);
 }
 
-export async function moveCase(call: Call, id: string, status: CaseStatus, on = call.today): Promise<Case> {
+export async function moveCase(call: Call, id: string, status: CaseStatus, closedOn = call.today): Promise<Case> {
   await call.db.transaction(async () => {
     const legalCase = await lockCase(call, id);
     enforce(statusMoveProblem(legalCase.status, status));
@@ -87,7 +88,7 @@ export async function moveCase(call: Call, id: string, status: CaseStatus, on = 
     const closing = status === 'Closed';
     await call.db.KeyDate.update({ shelved: closing }, { where: { caseId: id, shelved: !closing } });
     await auditCase(call, legalCase, { action: 'status', ...changeOf(legalCase, { status }) });
-    const changes = { ...(await datesOfCase(call, id)), status, closedOn: closing ? on : null };
+    const changes = { ...(await datesOfCase(call, id)), status, closedOn: closing ? closedOn : null };
     await recordActivity(call, legalCase, changes, { kind: 'case_status', detail: status });
   });
   return readCase(call, id);

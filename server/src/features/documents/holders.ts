@@ -2,7 +2,6 @@ import {
   caseDocumentDeletionProblem,
   certificateChangeProblem,
   certificateKeeperProblem,
-  closedProblem,
   enforce,
   notFound,
   outcomeProblem,
@@ -16,7 +15,7 @@ import type { DocumentRow } from '../../db/models/documents';
 import { addJobs } from '../../jobs/queue';
 import { lockAppointment } from '../appointments/scope';
 import { recordActivity } from '../cases/activity';
-import { lockCase } from '../cases/scope';
+import { lockLiveCase } from '../cases/scope';
 import { lockLeaveRequest } from '../leave/service';
 import { notify, retractNotices } from '../notices/notify';
 import { readProcedure } from '../procedures/presenter';
@@ -42,8 +41,7 @@ async function lockCaseHolder(call: Call, place: Place): Promise<Holder> {
   const { procedureId } = place;
   const caseId = procedureId ? (await readProcedure(call, procedureId)).caseId : place.caseId;
   if (!caseId || caseId !== (place.caseId ?? caseId)) refuse(notFound('procedure'));
-  const legalCase = await lockCase(call, caseId);
-  enforce(closedProblem(legalCase));
+  const legalCase = await lockLiveCase(call, caseId);
 
   return {
     place: { caseId, procedureId },

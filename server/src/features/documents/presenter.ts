@@ -5,7 +5,7 @@ import { readPage } from '../../http/paging';
 import { visibleAppointments } from '../appointments/scope';
 import { listAuditEntries } from '../audit/presenter';
 import { readPageOfCase, visibleCases } from '../cases/scope';
-import { visibleLeave } from '../leave/scope';
+import { LEAVE_REQUESTS, visibleLeave } from '../leave/scope';
 
 const select = sql`
   SELECT d.id, d.case_id, d.procedure_id, d.owner_user_id, d.leave_request_id, d.appointment_id,
@@ -18,7 +18,7 @@ function visibleDocuments({ caller }: Call): Sql {
   return anyOf(
     sql`EXISTS (SELECT FROM cases c WHERE c.id = d.case_id AND ${visibleCases(caller)})`,
     sql`EXISTS (SELECT FROM appointments a WHERE a.id = d.appointment_id AND ${visibleAppointments(caller)})`,
-    sql`EXISTS (SELECT FROM leave_requests r JOIN users u ON u.id = r.user_id
+    sql`EXISTS (SELECT FROM ${LEAVE_REQUESTS}
       WHERE r.id = d.leave_request_id AND ${visibleLeave(caller)})`,
   );
 }

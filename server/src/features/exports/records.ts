@@ -13,11 +13,13 @@ import {
   type ExportKind,
 } from '@docketwell/domain';
 import type { Call } from '../../call';
-import { allOf, matchesSearch, sql } from '../../db/sql';
+import { allOf, sql } from '../../db/sql';
 import type { Input } from '../../http/route';
 import { appointmentsMatching } from '../appointments/presenter';
 import { INSURANCE_USED } from '../benefits/usage';
 import { casesMatching } from '../cases/filters';
+import { LEAVE_REQUESTS } from '../leave/scope';
+import { providersMatching } from '../providers/presenter';
 import type { SheetRecord } from '../spreadsheets/writeSheet';
 import { usersMatching } from '../users/presenter';
 
@@ -47,13 +49,11 @@ export const RECORD_READERS: { [Kind in ExportKind]: RecordReader<Kind> } = {
     }));
   },
 
-  providers({ db }, query) {
-    const { q, type } = query(providerQuery);
-    return db.all(sql`
+  providers: ({ db }, query) =>
+    db.all(sql`
       SELECT p.name, p.type, p.city, p.slot_minutes, p.open_hours, p.open_weekdays, p.active FROM providers p
-      WHERE ${allOf(matchesSearch(sql`p.search_text`, q), type && sql`p.type = ${type}`)}
-      ORDER BY p.search_text, p.id`);
-  },
+      WHERE ${providersMatching(query(providerQuery))}
+      ORDER BY p.search_text, p.id`),
 
   async bookings(call, query) {
     const bookings = await call.db.all<{ providerName: string; fullName: string; start: string }>(sql`
@@ -68,7 +68,7 @@ export const RECORD_READERS: { [Kind in ExportKind]: RecordReader<Kind> } = {
     const { year = yearOf(today), status } = query(leaveQuery);
     return db.all(sql`
       SELECT u.full_name, u.email, r.start_date, r.end_date, r.working_days, r.status
-      FROM leave_requests r JOIN users u ON u.id = r.user_id
+      FROM ${LEAVE_REQUESTS}
       WHERE ${allOf(sql`r.year = ${year}`, status && sql`r.status = ${status}`)}
       ORDER BY u.search_text, r.start_date, r.created_at`);
   },

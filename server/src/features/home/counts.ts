@@ -5,8 +5,7 @@ import { APPOINTMENT_VIEWS } from '../appointments/presenter';
 import { ownAppointments } from '../appointments/scope';
 import { employeeWithoutBenefit } from '../benefits/presenter';
 import { countForDepartment, countForLawyer } from '../cases/counts';
-import { LEAVE_REQUESTS } from '../leave/presenter';
-import { ownLeave, routedToCaller, STRANDED } from '../leave/scope';
+import { LEAVE_REQUESTS, ownLeave, routedToCaller, STRANDED } from '../leave/scope';
 import { countUnreadNotices } from '../notices/inbox';
 import { EMPLOYEE_WITHOUT_MANAGER } from '../users/standing';
 

@@ -7,10 +7,10 @@ import { readUpload } from './readUpload';
 import { runImport } from './service';
 
 const LIMIT = { maxBytes: MAX_IMPORT_BYTES, tooLarge: IMPORT_TOO_LARGE };
-const IMPORTERS = Object.values(IMPORT_ROLES);
+const IMPORTING_ROLES = Object.values(IMPORT_ROLES);
 
 export const importRoutes: Route[] = [
-  route('POST /imports/:kind', IMPORTERS, (call, input) => {
+  route('POST /imports/:kind', IMPORTING_ROLES, (call, input) => {
     const kind = permittedKind(call, input, IMPORT_ROLES);
     return withUpload(call.files, input, LIMIT, async ({ path }) => {
       // Saving a long file can outlast the limit on a silent connection.
@@ -22,7 +22,7 @@ export const importRoutes: Route[] = [
     });
   }),
 
-  route('GET /imports/:kind/template', IMPORTERS, (call, input) => {
+  route('GET /imports/:kind/template', IMPORTING_ROLES, (call, input) => {
     const kind = permittedKind(call, input, IMPORT_ROLES);
     const { format } = input.query(formatQuery);
     return sendSheet(input.res, `${kind}-template.${format}`, { kind, purpose: 'template', format, records: [] });

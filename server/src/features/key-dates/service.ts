@@ -1,7 +1,7 @@
-import { keyDateTitle, notFound, refuse, type KeyDate, type KeyDateDetails } from '@docketwell/domain';
+import { changeOf, keyDateTitle, notFound, refuse, type KeyDate, type KeyDateDetails } from '@docketwell/domain';
 import type { Call } from '../../call';
 import type { KeyDateRow } from '../../db/models/legal';
-import { audit, changeOf, type AuditDraft } from '../audit/record';
+import { audit, type AuditDraft } from '../audit/record';
 import { recordActivity } from '../cases/activity';
 import { lockLiveCase } from '../cases/scope';
 import { readKeyDate } from './presenter';

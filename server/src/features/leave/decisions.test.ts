@@ -2,7 +2,7 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { leaveInMarch, setUpMedical } from '../../../../dev/testing/medical';
 import { queueBehind, statusCounts } from '../../../../dev/testing/races';
 import { startTestServer } from '../../../../dev/testing/testServer';
-import { lockUser } from '../users/standing';
+import { lockUser } from '../users/locks';
 
 const server = await startTestServer();
 afterAll(server.stop);

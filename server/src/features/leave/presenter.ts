@@ -14,12 +14,11 @@ import { allOf, sql, type Sql } from '../../db/sql';
 import { mapPage, readPage, type Order } from '../../http/paging';
 import { SICK_DAYS_TAKEN } from '../benefits/usage';
 import { documentLinkFor } from '../documents/links';
-import { ownLeave, routedToCaller, STRANDED, visibleLeave } from './scope';
+import { LEAVE_REQUESTS, ownLeave, routedToCaller, STRANDED, visibleLeave } from './scope';
 
 type Selected = Omit<LeaveRequest, 'balance'> & { allowed: number; taken: number };
 
 const LEAVE_DATES: Sql = sql`r.id, r.user_id, u.full_name AS user_name, r.start_date, r.end_date, r.working_days, r.status`;
-export const LEAVE_REQUESTS: Sql = sql`leave_requests r JOIN users u ON u.id = r.user_id`;
 
 const select = sql`
   SELECT ${LEAVE_DATES}, r.reason, r.manager_comment, r.created_at, r.decided_at,

@@ -4,6 +4,8 @@ import { WITHOUT_APPROVER } from '../users/standing';
 
 // Everything here speaks of the request `r` and its employee `u`.
 
+export const LEAVE_REQUESTS: Sql = sql`leave_requests r JOIN users u ON u.id = r.user_id`;
+
 export function ownLeave(actor: Actor): Sql {
   return anyOf(hasRole(actor, 'employee') && sql`r.user_id = ${actor.id}`);
 }

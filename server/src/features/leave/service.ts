@@ -17,7 +17,7 @@ import {
 import type { Call } from '../../call';
 import { createOnce } from '../../http/idempotency';
 import { readBenefitInUse } from '../benefits/usage';
-import { lockCaller, lockUser } from '../users/standing';
+import { lockCaller, lockUser } from '../users/locks';
 import { announceLeave } from './announce';
 import { readLeaveRequest } from './presenter';
 

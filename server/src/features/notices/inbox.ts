@@ -4,7 +4,7 @@ import { allOf, sql, type Sql } from '../../db/sql';
 import { readPage } from '../../http/paging';
 import type { Services } from '../../services';
 import { visibleCases } from '../cases/scope';
-import { routedToCaller } from '../leave/scope';
+import { LEAVE_REQUESTS, routedToCaller } from '../leave/scope';
 import { markNoticesRead } from './notify';
 
 const KEEP_DAYS = 180;
@@ -19,7 +19,7 @@ function visibleNotices({ caller }: Call): Sql {
       sql`n.case_id IS NULL OR EXISTS (SELECT FROM cases c WHERE c.id = n.case_id AND ${visibleCases(caller)})`,
     !hasRole(caller, 'employee') && sql`n.kind NOT IN ('leave_decided', 'report_ready', 'appointment_cancelled')`,
     sql`n.kind <> 'leave_requested' OR EXISTS (
-      SELECT FROM leave_requests r JOIN users u ON u.id = r.user_id WHERE r.id = n.target_id AND ${routedToCaller(caller)})`,
+      SELECT FROM ${LEAVE_REQUESTS} WHERE r.id = n.target_id AND ${routedToCaller(caller)})`,
   );
 }
 

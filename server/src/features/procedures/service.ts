@@ -1,4 +1,5 @@
 import {
+  changeOf,
   enforce,
   KEY_DATE_GONE,
   notFound,
@@ -13,7 +14,7 @@ import {
 import type { Call } from '../../call';
 import type { CaseRow, ProcedureRow } from '../../db/models/legal';
 import { createOnce } from '../../http/idempotency';
-import { audit, changeOf, type AuditDraft } from '../audit/record';
+import { audit, type AuditDraft } from '../audit/record';
 import { recordActivity } from '../cases/activity';
 import { lockLiveCase } from '../cases/scope';
 import { setDone } from '../key-dates/service';
@@ -94,7 +95,7 @@ export async function editProcedure(
     await audit(call, entryFor(procedure, { action: 'update', ...change }));
     const mayAnnounce = 'date' in change.after || 'kind' in change.after;
     await syncProcedureDates(call, procedure, { held: await keyDatesOf(call, procedure), mayAnnounce });
-    await updateInSearch(call.db, [procedureEntry(procedure)]);
+    await updateInSearch(call.db, procedureEntry(procedure));
     await correctNotices(call, id, procedure.kind);
     await recordActivity(call, legalCase, await datesOfCase(call, legalCase.id));
   });

@@ -1,4 +1,5 @@
 import {
+  changeOf,
   conflict,
   enforce,
   notFound,
@@ -13,7 +14,7 @@ import { FOR_WRITING, takeTurn } from '../../db/locks';
 import type { ProviderRow } from '../../db/models/medical';
 import { searchTextOf } from '../../db/sql';
 import { createOnce } from '../../http/idempotency';
-import { audit, changeOf } from '../audit/record';
+import { audit } from '../audit/record';
 import { hintMedicalChange } from '../users/standing';
 import { readProvider } from './presenter';
 

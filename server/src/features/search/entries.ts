@@ -39,12 +39,9 @@ export function addToSearch(db: Queries, entries: readonly SearchEntry[]): Promi
     SELECT * FROM json_to_recordset(${JSON.stringify(entries)}) AS entry (kind text, id uuid, "caseId" uuid, words text)`);
 }
 
-export function updateInSearch(db: Queries, entries: readonly SearchEntry[]): Promise<void> {
+export function updateInSearch(db: Queries, { id, caseId, words }: SearchEntry): Promise<void> {
   return db.run(sql`
-    UPDATE search_entries e SET words = entry.words
-    FROM unnest(${entries.map(({ id }) => id)}::uuid[], ${entries.map(({ caseId }) => caseId)}::uuid[],
-      ${entries.map(({ words }) => words)}::text[]) AS entry (id, case_id, words)
-    WHERE e.case_id = entry.case_id AND e.record_id = entry.id AND e.words <> entry.words`);
+    UPDATE search_entries SET words = ${words} WHERE case_id = ${caseId} AND record_id = ${id} AND words <> ${words}`);
 }
 
 export function removeFromSearch(db: Queries, caseId: string, id: string): Promise<void> {

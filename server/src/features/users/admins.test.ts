@@ -4,7 +4,7 @@ import { queueBehind, statusCounts } from '../../../../dev/testing/races';
 import { signIn } from '../../../../dev/testing/signIn';
 import { startTestServer } from '../../../../dev/testing/testServer';
 import { ensureAdmin } from './firstAdmin';
-import { lockAccounts } from './service';
+import { lockAccounts } from './locks';
 
 const server = await startTestServer();
 afterAll(server.stop);

@@ -4,7 +4,7 @@ import { queuedMail } from '../../../../dev/testing/queuedMail';
 import { queueBehind } from '../../../../dev/testing/races';
 import { acceptsToken, mailedCode, signIn } from '../../../../dev/testing/signIn';
 import { startTestServer } from '../../../../dev/testing/testServer';
-import { lockUser } from './standing';
+import { lockUser } from './locks';
 
 const server = await startTestServer();
 afterAll(server.stop);

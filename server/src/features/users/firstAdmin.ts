@@ -2,7 +2,8 @@ import { completeRoles, parseInput, userInput, type User } from '@docketwell/dom
 import type { Services } from '../../services';
 import { resetSignIn } from '../auth/codes';
 import { mailInvitations } from './consequences';
-import { insertUser, lockAccounts, updateUser } from './service';
+import { lockAccounts } from './locks';
+import { insertUser, updateUser } from './service';
 
 /** The operator's way in: creates the admin, or makes an existing user an active, unlocked one. */
 export function ensureAdmin(

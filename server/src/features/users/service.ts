@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import {
-  actsAs,
+  changeOf,
   conflict,
   EMAIL_TAKEN,
   enforce,
-  forbidden,
   lastAdminProblem,
   managerProblem,
   refuse,
@@ -12,26 +11,16 @@ import {
   type UserChanges,
   type UserInput,
 } from '@docketwell/domain';
-import type { Call, Caller } from '../../call';
-import { takeTurn } from '../../db/locks';
+import type { Call } from '../../call';
 import { createOnce } from '../../http/idempotency';
 import type { Services } from '../../services';
-import { audit, changeOf } from '../audit/record';
+import { audit } from '../audit/record';
 import { resetSignIn } from '../auth/codes';
 import { announceNewUsers, followUserChanges, mailInvitations } from './consequences';
+import { lockAccounts, lockUser } from './locks';
 import { readUser } from './presenter';
-import { idsActingAs, lockUser } from './standing';
+import { idsActingAs } from './standing';
 import { formFieldsOf, insertAccounts, updateAccounts, type Account, type AccountChange } from './writes';
-
-/**
- * Admins' changes to accounts and benefits, and those that touch many people, take this turn before any row lock.
- * So two of them can neither deadlock nor each count on the other's admin or e-mail.
- */
-export async function lockAccounts({ db, caller }: Services & { caller?: Caller }): Promise<void> {
-  await takeTurn(db, 'accounts');
-  // An admin whose request waited behind their own removal could otherwise undo it.
-  if (caller && !actsAs(await db.User.findByPk(caller.id), 'admin')) refuse(forbidden());
-}
 
 async function checkReferences(
   { db }: Services,

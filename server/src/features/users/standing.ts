@@ -1,7 +1,5 @@
-import { notFound, refuse, SIGNED_OUT, type Role } from '@docketwell/domain';
+import type { Role } from '@docketwell/domain';
 import type { Call } from '../../call';
-import { FOR_WRITING } from '../../db/locks';
-import type { UserRow } from '../../db/models/accounts';
 import type { Queries } from '../../db/queries';
 import { raw, sql, type Sql } from '../../db/sql';
 
@@ -27,17 +25,6 @@ export async function idsOfUsers(db: Queries, where: Sql): Promise<string[]> {
 
 export function idsActingAs(db: Queries, role: Role): Promise<string[]> {
   return idsOfUsers(db, actingAs('u', role));
-}
-
-/** Changes to a person's account, benefits, bookings and leave all start here, so they take turns. */
-export async function lockUser({ db }: Call, id: string): Promise<UserRow> {
-  return (await db.User.findByPk(id, FOR_WRITING)) ?? refuse(notFound('user'));
-}
-
-/** Also catches a deactivation that committed after the request was let in. */
-export async function lockCaller(call: Call): Promise<UserRow> {
-  const user = await lockUser(call, call.caller.id);
-  return user.active ? user : refuse(SIGNED_OUT);
 }
 
 /** Tells these people, and the admins, to read their medical screens again. */

@@ -1,7 +1,7 @@
-import type { User, UserInput } from '@docketwell/domain';
+import { changeOf, type User, type UserInput } from '@docketwell/domain';
 import { searchTextOf, sql, type Sql } from '../../db/sql';
 import type { Services } from '../../services';
-import { audit, changeOf, type AuditDraft } from '../audit/record';
+import { audit, type AuditDraft } from '../audit/record';
 
 export type Account = Pick<User, 'id'> & UserInput;
 

@@ -27,7 +27,10 @@ async function withNumbers({ db }: Call, cases: NewCase[]): Promise<NumberedCase
 }
 
 /** Soonest first. A first hearing that lies in the past has been held, whereas a past next date is overdue. */
-function keyDatesOf({ clock, today }: Call, { id, fields, nextDate }: NumberedCase): CreationAttributes<KeyDateRow>[] {
+function startingKeyDates(
+  { clock, today }: Call,
+  { id, fields, nextDate }: NumberedCase,
+): CreationAttributes<KeyDateRow>[] {
   const { firstHearingDate: hearing, status } = fields;
   const common = { caseId: id, shelved: status === 'Closed' };
   const dates: CreationAttributes<KeyDateRow>[] = [];
@@ -41,7 +44,7 @@ function keyDatesOf({ clock, today }: Call, { id, fields, nextDate }: NumberedCa
 
 function caseRowOf(call: Call, newCase: NumberedCase): CreationAttributes<CaseRow> {
   const { id, number, fields } = newCase;
-  const due = keyDatesOf(call, newCase).find(({ shelved, doneAt }) => !shelved && !doneAt);
+  const due = startingKeyDates(call, newCase).find(({ shelved, doneAt }) => !shelved && !doneAt);
   const now = call.clock();
   return {
     ...fields,
@@ -61,7 +64,7 @@ function caseRowOf(call: Call, newCase: NumberedCase): CreationAttributes<CaseRo
 async function insertBatch(call: Call, cases: NumberedCase[]): Promise<void> {
   const { db } = call;
   const rows = cases.map((newCase) => caseRowOf(call, newCase));
-  const keyDates = cases.flatMap((newCase) => keyDatesOf(call, newCase));
+  const keyDates = cases.flatMap((newCase) => startingKeyDates(call, newCase));
   const entries = cases.map(({ id, number, fields }) => caseEntry({ ...fields, id, number }));
   const fingerprints = cases.map(({ fingerprint }) => fingerprint);
 

@@ -1,6 +1,6 @@
 import type { ImportOptions } from '@docketwell/domain';
 import type { Call } from '../../../call';
-import { lockAccounts } from '../../users/service';
+import { lockAccounts } from '../../users/locks';
 import type { ImportReport } from '../report';
 import { changedFieldsOf, planAccounts, savePlannedAccounts } from './accounts';
 import { planBenefits, savePlannedBenefits } from './benefits';
