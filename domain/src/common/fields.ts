@@ -44,12 +44,18 @@ export const calendarDateField = z.iso
   .date({ error: (issue) => (issue.input ? 'Enter a date that exists.' : 'Choose a date.') })
   .refine((date) => date >= '1900' && date < '2200', 'Enter a year from 1900 to 2199.');
 
-/** Takes 9:30, 09.30 and 0930. */
+function from12Hours(text: string): string {
+  const [, hour, minutes = '00', half] =
+    /^(0?[1-9]|1[0-2])(?:[:.]?(\d\d))?\s*([ap])\.?m\.?$/.exec(text.toLowerCase()) ?? [];
+  return hour ? `${(Number(hour) % 12) + (half === 'p' ? 12 : 0)}:${minutes}` : text;
+}
+
+/** Takes 9:30, 09.30, 0930 and 9:30 am. */
 export const clockTimeField = z
   .string({ error: 'Enter a time such as 09:30.' })
   .trim()
   .overwrite((text) =>
-    westernDigits(text)
+    from12Hours(westernDigits(text))
       .replace(/^(\d\d?)[:.]?(\d\d)$/, '$1:$2')
       .replace(/^\d:/, '0$&'),
   )
