@@ -16,14 +16,21 @@ export function sizeText(bytes: number): string {
   return kilobytes < 1000 ? `${kilobytes} KB` : `${(kilobytes / 1024).toFixed(1)} MB`;
 }
 
-/** "Silva, João" is greeted as João. */
+const TITLE_OR_SUFFIX = /^(?:(?:dr|prof|mrs?|ms|jr|sr|esq|ph\.?d)\.?|(?:eng|adv|د|أ|م)\.)$/i;
+
+/** The words of a name, given name first: "Silva, Dr. João" is João and Silva, and "عبد الله" is one. */
+function nameWords(fullName: string): string[] {
+  const inOrder = fullName.split(',').reverse().join(' ');
+  const words = inOrder.match(/عبد\s+\S+|\S+/g)?.filter((word) => !TITLE_OR_SUFFIX.test(word));
+  return words?.length ? words : [fullName];
+}
+
 export function givenName(fullName: string): string {
-  const afterComma = fullName.split(',')[1]?.trim();
-  return (afterComma || fullName).split(' ')[0] ?? fullName;
+  return nameWords(fullName)[0] ?? fullName;
 }
 
 export function initials(fullName: string): string {
-  const letters = fullName.split(/\s+/).map((word) => [...word][0]);
+  const letters = nameWords(fullName).map((word) => [...word][0]);
   return [letters[0], letters.length > 1 ? letters.at(-1) : ''].join('').toUpperCase();
 }
 
