@@ -9,5 +9,6 @@ export const FLOATING_CLEARANCE = 112;
 
 export const MOTION_MS = 180;
 
-export const FILL = { flex: 1 } as const;
+/** Without the minimum, a browser lets one long word push its row off the screen. */
+export const FILL = { flex: 1, minWidth: 0 } as const;
 export const READABLE: ViewStyle = { width: '100%', maxWidth: 800, alignSelf: 'center' };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { FILL } from '../../constants/layout';
 import { AppText } from './AppText';
 import { RuledCard } from './Card';
 import { Inline } from './Stack';
@@ -26,6 +27,6 @@ export function Facts({ facts }: { facts: Record<string, string | null | undefin
 
 const styles = StyleSheet.create({
   fact: { alignItems: 'flex-start' },
-  label: { maxWidth: '70%' },
-  value: { flex: 1, textAlign: 'right' },
+  label: { maxWidth: '50%' },
+  value: { ...FILL, textAlign: 'right' },
 });

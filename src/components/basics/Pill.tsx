@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     paddingVertical: GAP.xs,
     borderRadius: GAP.md,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   badge: {
     minWidth: 20,
     minHeight: 20,

@@ -13,6 +13,8 @@ interface Props {
   leading?: ReactNode;
   title: string;
   detail?: string;
+  /** Cuts a long detail short, where a press leads to all of it. */
+  brief?: boolean;
   /** More lines under the detail. */
   children?: ReactNode;
   /** Inside the pressed area, in place of the chevron. */
@@ -22,7 +24,7 @@ interface Props {
   onPress?(): unknown;
 }
 
-export function Row({ leading, title, detail, children, trailing, control, onPress }: Props): ReactElement {
+export function Row({ leading, title, detail, brief, children, trailing, control, onPress }: Props): ReactElement {
   const content = (
     <>
       {leading}
@@ -31,7 +33,7 @@ export function Row({ leading, title, detail, children, trailing, control, onPre
           {title}
         </AppText>
         {!!detail && (
-          <AppText type="small" tone="quiet">
+          <AppText type="small" tone="quiet" numberOfLines={brief ? 3 : undefined}>
             {detail}
           </AppText>
         )}

@@ -25,8 +25,8 @@ export function CaseCard({ legalCase, mine, selected, onPress }: Props): ReactEl
       <Inline gap="md" style={styles.top}>
         <IconTile icon="briefcase" tint="teal" />
         <Stack gap="xs" fill>
-          <Inline style={styles.top}>
-            <AppText type="strong" numberOfLines={3} style={FILL}>
+          <Inline wrap style={styles.top}>
+            <AppText type="strong" numberOfLines={3} style={styles.title}>
               {title}
             </AppText>
             <StatusPill status={status} />
@@ -66,4 +66,8 @@ export function CaseCard({ legalCase, mine, selected, onPress }: Props): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ top: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+  // In large type the pill drops below the title.
+  title: { ...FILL, minWidth: 130 },
+});

@@ -58,6 +58,7 @@ export function KeyDateCard({ keyDate, detail, onPress, children }: Props): Reac
       <Row
         leading={<DateTile date={date} tint={date < today ? 'red' : 'teal'} />}
         {...{ title, detail, onPress }}
+        brief
         control={<MenuButton title={title} actions={menu} />}
       />
       {children}

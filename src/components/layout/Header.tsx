@@ -30,6 +30,7 @@ export function Header({ title, subtitle, badge, place, trailing, action, menu =
   const atDesk = useAtDesk();
   const { scheme } = usePalette();
   const underStatusBar = [use(InFrontContext), useSafeAreaInsets().top > 0].every(Boolean);
+  const longTitleType = atDesk ? 'heading' : 'strong';
   const leadsBack = place === undefined || (place === 'section' && !atDesk);
 
   return (
@@ -37,11 +38,11 @@ export function Header({ title, subtitle, badge, place, trailing, action, menu =
       {underStatusBar && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
       {leadsBack && <IconButton label="Back" icon="arrow-back" onPress={navigation.goBack} />}
       <View style={FILL}>
-        <AppText role="heading" type={title.length > LONG_TITLE && !atDesk ? 'strong' : 'title'} numberOfLines={2}>
+        <AppText role="heading" type={title.length > LONG_TITLE ? longTitleType : 'title'} numberOfLines={2}>
           {title}
         </AppText>
         {!!subtitle && (
-          <Inline>
+          <Inline wrap={!atDesk} style={styles.underTitle}>
             <AppText type="small" tone="quiet" numberOfLines={1} style={styles.subtitle}>
               {subtitle}
             </AppText>
@@ -58,4 +59,8 @@ export function Header({ title, subtitle, badge, place, trailing, action, menu =
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: TOUCH_SIZE + 4 }, subtitle: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  header: { minHeight: TOUCH_SIZE + 4 },
+  underTitle: { rowGap: 2 },
+  subtitle: { flexShrink: 1 },
+});

@@ -7,6 +7,7 @@ import { CORNER } from '../../constants/theme';
 import { themedStyles, usePalette } from '../../hooks/useTheme';
 
 const BAR_HEIGHT = 12;
+const LONG_AMOUNT = 14;
 /** The chart keeps this much room around its plot. The frame crops it away. */
 const CHART_PADDING = { top: 18, right: 14, bottom: 34, left: 10 };
 
@@ -14,6 +15,7 @@ export function InsuranceCard({ insurance, onPress }: { insurance: InsuranceBala
   const [styles, palette] = [useStyles(), usePalette()];
   const [width, setWidth] = useState(0);
   const { limit, used, remaining, currency } = insurance;
+  const left = formatMoney(remaining, currency);
   const shares = { name: 'Insurance', used: Number(used), remaining: Number(remaining) };
 
   return (
@@ -25,8 +27,11 @@ export function InsuranceCard({ insurance, onPress }: { insurance: InsuranceBala
         </AppText>
       </Inline>
       <AppText type="small" tone="quiet">
-        <AppText type="display" tone={shares.remaining > 0 ? 'text' : 'danger'}>
-          {formatMoney(remaining, currency)}
+        <AppText
+          type={left.length > LONG_AMOUNT ? 'heading' : 'display'}
+          tone={shares.remaining > 0 ? 'text' : 'danger'}
+        >
+          {left}
         </AppText>{' '}
         remaining
       </AppText>

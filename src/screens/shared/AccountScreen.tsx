@@ -19,6 +19,7 @@ import { HeroScreen } from '../../components/layout';
 import { useConfirm } from '../../components/sheets';
 import { FILL } from '../../constants/layout';
 import { ROLE_TINTS } from '../../constants/looks';
+import { GAP } from '../../constants/theme';
 import { useUploads } from '../../hooks/data/uploads';
 import { useUser } from '../../hooks/useUser';
 import { useApp } from '../../stores/context';
@@ -77,7 +78,7 @@ export function AccountScreen(): ReactElement {
         onChange={(theme) => preferences.setState({ theme })}
       />
       <MailChoices />
-      <Button label="Sign out" icon="log-out-outline" destructive onPress={signOut} />
+      <Button label="Sign out" icon="log-out-outline" destructive style={{ marginTop: GAP.md }} onPress={signOut} />
     </HeroScreen>
   );
 }

@@ -43,6 +43,7 @@ export function InboxScreen(): ReactElement {
               leading={<IconTile {...look} {...(notice.readAt && { tint: 'grey' })} />}
               title={title}
               detail={dotted(notice.caseNumber, notice.caseTitle)}
+              brief
 
               onPress={notice.readAt && !noticeLink(notice) ? undefined : () => open(notice)}
             >

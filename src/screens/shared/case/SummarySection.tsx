@@ -24,6 +24,7 @@ export function SummarySection({ legalCase, actions }: { legalCase: Case; action
       <Heading title="Details" action={actions.edit} />
       <Facts
         facts={{
+          Title: legalCase.title,
           Lawyer: legalCase.lawyerName ?? 'No lawyer yet',
           Type: CASE_TYPE_LABELS[legalCase.type],
           'Opposing party': legalCase.opposingParty,
