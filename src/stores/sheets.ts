@@ -36,7 +36,9 @@ export function createSheets(): StoreApi<Sheets> {
 
         function close(result?: Result): void {
           outcome ??= result;
-          set({ stack: get().stack.map((sheet) => (sheet.id === id ? { ...sheet, closing: true } : sheet)) });
+          if (!get().stack.some((sheet) => sheet.id === id)) return;
+          // The sheets above it are about this one, and go with it.
+          set({ stack: get().stack.map((sheet) => (sheet.id >= id ? { ...sheet, closing: true } : sheet)) });
         }
         function finish(): void {
           set({ stack: get().stack.filter((sheet) => sheet.id !== id) });

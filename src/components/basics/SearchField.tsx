@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Search } from '../../hooks/useSettled';
-import { IconButton } from './Button';
 import { Icon } from './Icon';
-import { BareInput, InputFrame } from './Input';
+import { BareInput, ClearButton, InputFrame } from './Input';
 
 export function SearchField({
   search,
@@ -29,7 +28,7 @@ export function SearchField({
         enterKeyHint="search"
         maxLength={200}
       />
-      {!!typed && <IconButton label="Clear search" icon="close-circle" ground="none" onPress={() => setTyped('')} />}
+      {!!typed && <ClearButton label="Clear search" onPress={() => setTyped('')} />}
     </InputFrame>
   );
 }

@@ -1,6 +1,7 @@
 import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useTask } from '../../hooks/useTask';
+import { isStrayTap } from '../../utils/taps';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   /** May return a promise: see `useTask`. */
@@ -32,7 +33,7 @@ export function Touchable({
       {...{ role, onKeyDown }}
       {...rest}
       disabled={disabled}
-      onPress={run}
+      onPress={(tap) => isStrayTap(tap) || run()}
       style={({ pressed, hovered }) => [
         style,
         hovered && styles.hovered,

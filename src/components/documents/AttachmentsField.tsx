@@ -6,7 +6,7 @@ import { Field, useField, type FieldProps } from '../forms';
 import { attachmentFault, usePickAttachments } from './attachments';
 
 export function AttachmentsField({ single, ...props }: FieldProps & { single?: boolean }): ReactElement {
-  const { value: attachments, onChange, error, disabled } = useField<Attachment[]>(props);
+  const { value: attachments, onChange, register, error, disabled } = useField<Attachment[]>(props);
   const pick = usePickAttachments();
 
   function remove(attachment: Attachment): void {
@@ -15,7 +15,7 @@ export function AttachmentsField({ single, ...props }: FieldProps & { single?: b
   }
 
   return (
-    <Field hint="PDF, image or Word, up to 25 MB." {...props} error={error}>
+    <Field hint="PDF, image or Word, up to 25 MB." {...props} register={register} error={error}>
       {attachments.map((attachment, index) => {
         const { file, title } = attachment;
         const fault = attachmentFault(attachment);

@@ -46,7 +46,8 @@ function UploadSheet({
     <FormSheet
       title="Add document"
       detail={destination.placeName}
-      form={form}
+      // A photo that was just taken exists nowhere else.
+      form={{ ...form, changed: form.values.attachments.length > 0 }}
       submitLabel={useOnline() ? 'Upload' : 'Upload when online'}
       worksOffline
     >

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { MOTION_MS } from '../../constants/layout';
 import { CORNER, GAP, LIFT } from '../../constants/theme';
+import { useWhenScreenChanges } from '../../hooks/useWhenScreenChanges';
 import { useApp } from '../../stores/context';
 import { Callout } from './Callout';
 
@@ -33,6 +34,9 @@ export function ToastHost(): ReactElement {
     );
     return () => clearTimeout(timer);
   }, [device, toast, toasts]);
+
+  // Over another screen, its Retry would seem to mean something else.
+  useWhenScreenChanges(() => toast?.kind === 'error' && toasts.setState({ toast: null }));
 
   const action = toast?.action && {
     label: toast.action.label,

@@ -9,9 +9,9 @@ interface Props<Value> extends FieldProps {
 }
 
 export function ChoiceField<Value>(props: Props<Value>): ReactElement {
-  const { value, onChange, error, disabled } = useField<Value>(props);
+  const { value, onChange, register, error, disabled } = useField<Value>(props);
   return (
-    <Field {...props} error={error}>
+    <Field {...props} register={register} error={error}>
       <Choices label={props.label} options={props.options} value={value} onChange={onChange} disabled={disabled} />
     </Field>
   );
@@ -22,9 +22,9 @@ export function ManyField<Value>({
   complete = (values) => values,
   ...props
 }: Props<Value> & { complete?(values: Value[]): Value[] }): ReactElement {
-  const { value: chosen, onChange, error, disabled } = useField<Value[]>(props);
+  const { value: chosen, onChange, register, error, disabled } = useField<Value[]>(props);
   return (
-    <Field {...props} error={error}>
+    <Field {...props} register={register} error={error}>
       <Inline role="group" aria-label={props.label} wrap>
         {props.options.map(({ value, label }) => (
           <Chip

@@ -5,7 +5,7 @@ import { useToday } from '../../hooks/useUser';
 import { useApp } from '../../stores/context';
 import type { DateInputProps } from '../../types/device';
 import { longDate, weekdayDate } from '../../utils/dates';
-import { IconButton, InputFrame } from '../basics';
+import { ClearButton, InputFrame } from '../basics';
 import { Field, useField, type FieldProps } from './Field';
 
 /** A date input holds half-typed dates too. */
@@ -31,16 +31,14 @@ export function DateBox({ clearable, ...input }: BoxProps): ReactElement {
         color={input.value ? palette.text : palette.quiet}
         palette={palette}
       />
-      {clears && (
-        <IconButton label="Clear the date" icon="close-circle" ground="none" onPress={() => input.onChange('')} />
-      )}
+      {clears && <ClearButton label="Clear the date" onPress={() => input.onChange('')} />}
     </InputFrame>
   );
 }
 
 export function DateField({ onChoose, ...props }: FieldProps & { onChoose?(date: CalendarDate): void }): ReactElement {
   const { label, optional, onSubmit } = props;
-  const { value, onChange, error, disabled } = useField<string>(props);
+  const { value, onChange, register, error, disabled } = useField<string>(props);
   // A browser writes 03/01 or 01/03 as its language has it, so the hint spells the day out.
   const chosen = wholeDate(value);
 
@@ -50,7 +48,7 @@ export function DateField({ onChoose, ...props }: FieldProps & { onChoose?(date:
     if (date) onChoose?.(date);
   }
   return (
-    <Field {...props} error={error} hint={chosen ? longDate(chosen) : props.hint}>
+    <Field {...props} register={register} error={error} hint={chosen ? longDate(chosen) : props.hint}>
       <DateBox {...{ label, value, onSubmit, disabled }} onChange={change} invalid={!!error} clearable={optional} />
     </Field>
   );

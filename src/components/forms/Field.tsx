@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, useImperativeHandle, useRef, type ReactElement, type ReactNode } from 'react';
 import { useController, type RefCallBack } from 'react-hook-form';
+import type { View } from 'react-native';
 import type { FieldBinding } from '../../hooks/useAppForm';
 import { useOnline } from '../../hooks/useOnline';
 import { AppText, Stack } from '../basics';
+import { RevealContext } from '../layout';
 
 export interface FieldProps extends FieldBinding {
   label: string;
@@ -34,13 +36,19 @@ export function useField<Value>({ control, name, worksOffline }: Omit<FieldProps
 
 interface Props extends Pick<FieldProps, 'label' | 'hint' | 'optional'> {
   error?: string;
+  /** For an input that takes no focus: a refused save scrolls to it instead. */
+  register?: RefCallBack;
   children: ReactNode;
 }
 
 /** The label above an input, and its error or hint below. */
-export function Field({ label, hint, optional, error, children }: Props): ReactElement {
+export function Field({ label, hint, optional, error, register, children }: Props): ReactElement {
+  const reveal = use(RevealContext);
+  const box = useRef<View>(null);
+  useImperativeHandle(register, () => ({ focus: () => box.current && reveal?.(box.current) }), [reveal]);
+
   return (
-    <Stack gap="sm">
+    <Stack ref={box} gap="sm">
       <AppText type="label">
         {label}
         {optional && (

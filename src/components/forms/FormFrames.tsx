@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { FormStatus } from '../../hooks/useAppForm';
 import { SheetContext } from '../../hooks/useSheet';
 import { useApp, useProvided } from '../../stores/context';
@@ -10,17 +10,24 @@ import { SubmitBar, type SubmitProps } from './SubmitBar';
 function useDiscardQuestion({ changed, isSaved }: FormStatus): () => Promise<boolean> {
   const { tabs } = useApp().device;
   const confirm = useConfirm();
+  const asking = useRef(false);
   useEffect(() => (changed ? tabs?.askBeforeClosing() : undefined), [changed, tabs]);
 
-  return async () =>
-    isSaved() ||
-    confirm({
+  return async () => {
+    if (isSaved()) return true;
+    // A browser's Back button still works while the question is open.
+    if (asking.current) return false;
+    asking.current = true;
+    const discards = await confirm({
       title: 'Discard your changes?',
       message: 'What you entered has not been saved.',
       confirm: 'Discard',
       decline: 'Keep editing',
       destructive: true,
     });
+    asking.current = false;
+    return discards;
+  };
 }
 
 export function FormScreen({
@@ -55,9 +62,8 @@ export function FormSheet({
   useEffect(() => (submit.form.changed ? guard(mayLeave) : undefined));
 
   return (
-    <Sheet title={title} detail={detail}>
+    <Sheet title={title} detail={detail} footer={<SubmitBar {...submit} />}>
       {children}
-      <SubmitBar {...submit} />
     </Sheet>
   );
 }

@@ -17,7 +17,7 @@ interface Props extends FieldProps {
 }
 
 export function SelectField({ placeholder, initialLabel, onChoose, children, ...props }: Props): ReactElement {
-  const { value, onChange, error, disabled } = useField<string>(props);
+  const { value, onChange, register, error, disabled } = useField<string>(props);
   const [picked, setPicked] = useKeptState<Option<string> | null>(`picked:${props.name}`, null);
   const showSheet = useShowSheet();
   const shown = value && (picked?.value === value ? picked.label : initialLabel);
@@ -31,7 +31,7 @@ export function SelectField({ placeholder, initialLabel, onChoose, children, ...
   }
 
   return (
-    <Field {...props} error={error}>
+    <Field {...props} register={register} error={error}>
       <Touchable aria-label={`${props.label}: ${shown || placeholder}`} disabled={disabled} onPress={choose}>
         <InputFrame invalid={!!error}>
           <AppText tone={shown ? 'text' : 'quiet'} numberOfLines={1} style={FILL}>

@@ -1,7 +1,7 @@
 import { formatMoney, readAmount } from '@docketwell/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, type TextInputProps } from 'react-native';
-import { BareInput, InputFrame } from '../basics';
+import { BareInput, GrowingInput, InputFrame } from '../basics';
 import { Field, useField, type FieldProps } from './Field';
 
 type InputProps = Pick<
@@ -12,11 +12,12 @@ type InputProps = Pick<
 export function TextField(props: FieldProps & InputProps): ReactElement {
   const { label, placeholder, multiline, inputMode, autoComplete = 'off', autoCapitalize, autoFocus, onSubmit } = props;
   const { value, onChange, register, error, disabled } = useField<string>(props);
+  const Input = multiline ? GrowingInput : BareInput;
   return (
     <Field {...props} error={error}>
       <InputFrame invalid={!!error}>
-        <BareInput
-          {...{ placeholder, multiline, inputMode, autoComplete, autoCapitalize, autoFocus }}
+        <Input
+          {...{ placeholder, inputMode, autoComplete, autoCapitalize, autoFocus }}
           ref={register}
           aria-label={label}
           aria-invalid={!!error}
@@ -41,6 +42,6 @@ export function MoneyField({ currency, ...props }: FieldProps & { currency: stri
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 110, textAlignVertical: 'top' },
+  multiline: { minHeight: 110, maxHeight: 246 },
   disabled: { opacity: 0.6 },
 });

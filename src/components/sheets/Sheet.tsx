@@ -9,23 +9,24 @@ import { BRAND, CORNER, GAP } from '../../constants/theme';
 import { SheetContext } from '../../hooks/useSheet';
 import { themedStyles, useAtDesk } from '../../hooks/useTheme';
 import { useProvided } from '../../stores/context';
-import { AppText, IconButton, Inline } from '../basics';
+import { isStrayTap } from '../../utils/taps';
+import { AppText, IconButton, Inline, Stack } from '../basics';
 
 const RISE = 40;
 const DISMISS_DRAG = 90;
 
 export const sheetTitleId = (depth: number): string => `sheet-title-${depth}`;
 
-/** A bottom sheet on a phone, and a centred dialog at a desk. Show it with `useShowSheet`. */
-export function Sheet({
-  title,
-  detail,
-  children,
-}: {
+interface Props {
   title: string;
   detail?: string;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** A bottom sheet on a phone, and a centred dialog at a desk. Show it with `useShowSheet`. */
+export function Sheet({ title, detail, footer, children }: Props): ReactElement {
   const styles = useStyles();
   const atDesk = useAtDesk();
   const insets = useSafeAreaInsets();
@@ -48,8 +49,12 @@ export function Sheet({
       behavior="padding"
       style={[styles.stage, atDesk && styles.deskStage, { paddingTop: insets.top + GAP.xxl }]}
     >
-      <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={dismiss} />
-      <Animated.View style={[styles.sheet, atDesk && styles.dialog, position]}>
+      <View
+        style={styles.scrim}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={(tap) => isStrayTap(tap) || dismiss()}
+      />
+      <Animated.View style={[styles.sheet, atDesk && styles.dialog, { paddingBottom: insets.bottom }, position]}>
         {!atDesk && (
           <GestureDetector gesture={drag}>
             <View collapsable={false} style={styles.grip}>
@@ -70,13 +75,14 @@ export function Sheet({
           </View>
           <IconButton label="Close" icon="close" onPress={dismiss} />
         </Inline>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + GAP.gutter }]}
-        >
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
           {children}
         </ScrollView>
+        {!!footer && (
+          <Stack gap="sm" style={styles.footer}>
+            {footer}
+          </Stack>
+        )}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -104,5 +110,6 @@ const useStyles = themedStyles((palette) => ({
   grip: { alignItems: 'center', paddingVertical: 10 },
   handle: { width: 40, height: 4, borderRadius: CORNER.round, backgroundColor: palette.line },
   header: { paddingHorizontal: GAP.gutter, paddingBottom: GAP.sm },
-  body: { paddingHorizontal: GAP.gutter, paddingTop: GAP.xs, gap: GAP.lg },
+  body: { padding: GAP.gutter, paddingTop: GAP.xs, gap: GAP.lg },
+  footer: { padding: GAP.gutter, paddingTop: GAP.xs },
 }));

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { useKeep, useKept } from '../../hooks/useKeptInput';
 import { SheetContext, type SheetControls } from '../../hooks/useSheet';
+import { useWhenScreenChanges } from '../../hooks/useWhenScreenChanges';
 import { useApp } from '../../stores/context';
 import type { OpenSheet } from '../../stores/sheets';
 import { ToastHost } from '../feedback';
@@ -49,6 +50,13 @@ function Layer({ sheet, depth, children }: { sheet: OpenSheet; depth: number; ch
     }),
     [close, depth],
   );
+
+  // A browser's Back button and a tapped link work through a sheet.
+  useWhenScreenChanges(controls.dismiss);
+
+  // Earlier news would lie on this sheet's buttons.
+  const { toasts } = useApp();
+  useEffect(() => toasts.setState({ toast: null }), [toasts]);
 
   // Asked to close a modal that holds another, iOS closes only the upper one. So there all sheets share the first.
   const sharesModal = Platform.OS === 'ios' && depth > 1;

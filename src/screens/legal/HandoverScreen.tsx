@@ -54,17 +54,17 @@ export function HandoverScreen({ navigation }: ScreenProps<'Handover'>): ReactEl
 }
 
 function CasesField({ lawyerId, ...props }: FieldProps & { lawyerId: string }): ReactElement {
-  const { value: chosen, onChange, error, disabled } = useField<string[] | null>(props);
+  const { value: chosen, onChange, register, error, disabled } = useField<string[] | null>(props);
   const cases = useCases({ lawyerId, view: 'live' });
   const counts = useCaseCounts({ lawyerId, view: 'live' }).data;
   const isListed = (caseId: string): boolean => !!cases.data?.some(({ id }) => id === caseId);
-const options = [
+  const options = [
     { value: true, label: counts ? `All live cases (${totalOf(counts)})` : 'All live cases' },
     { value: false, label: 'Choose cases' },
   ];
 
   return (
-    <Field {...props} error={error}>
+    <Field {...props} register={register} error={error}>
       <Choices
         label={props.label}
         options={options}

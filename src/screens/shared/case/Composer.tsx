@@ -1,8 +1,8 @@
-import type { DocumentLink } from '@docketwell/domain';
+import { messageInput, type DocumentLink } from '@docketwell/domain';
 import type { ReactElement } from 'react';
 import { View, type TextInputKeyPressEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, BareInput, Chip, IconButton, Inline, InputFrame, Stack } from '../../../components/basics';
+import { AppText, Chip, GrowingInput, IconButton, Inline, InputFrame, Stack } from '../../../components/basics';
 import { LookupSheet, type Picking } from '../../../components/sheets';
 import { FILL, READABLE } from '../../../constants/layout';
 import { GAP } from '../../../constants/theme';
@@ -25,7 +25,9 @@ export function Composer({ caseId }: { caseId: string }): ReactElement {
   const { draft, change, send } = useMessageDraft(caseId);
   const [online, atDesk, showSheet] = [useOnline(), useAtDesk(), useShowSheet()];
   const written = !!draft.body.trim() || !!draft.document;
-  const [submit] = useTask(() => written && online && send());
+  const fault = written && messageInput.shape.body.safeParse(draft.body).error?.issues[0]?.message;
+  const sendable = written && online && !fault;
+  const [submit] = useTask(() => sendable && send());
 
   async function linkDocument(): Promise<void> {
     const picked = await showSheet<Option<DocumentLink>>((onPick) => (
@@ -48,6 +50,11 @@ export function Composer({ caseId }: { caseId: string }): ReactElement {
             Saved as a draft. Send it when you’re online.
           </AppText>
         )}
+        {!!fault && (
+          <AppText role="alert" type="small" tone="danger">
+            {fault}
+          </AppText>
+        )}
         {draft.document && (
           <Chip
             label={draft.document.title}
@@ -60,23 +67,18 @@ export function Composer({ caseId }: { caseId: string }): ReactElement {
         <Inline>
           <IconButton label="Link a document" icon="attach" onPress={linkDocument} />
           <View style={FILL}>
-            <InputFrame>
-              <View style={styles.sizer}>
-                {/* Unseen text gives the input its height, which a browser's does not take from its content. */}
-                <AppText aria-hidden style={styles.mirror}>{`${draft.body} `}</AppText>
-                <BareInput
-                  aria-label="Message"
-                  placeholder="Write a message"
-                  multiline
-                  value={draft.body}
-                  onChangeText={(body) => change({ body })}
-                  onKeyPress={sendOnEnter}
-                  style={styles.input}
-                />
-              </View>
+            <InputFrame invalid={!!fault}>
+              <GrowingInput
+                aria-label="Message"
+                placeholder="Write a message"
+                value={draft.body}
+                onChangeText={(body) => change({ body })}
+                onKeyPress={sendOnEnter}
+                style={styles.input}
+              />
             </InputFrame>
           </View>
-          <IconButton label="Send" icon="send" ground="primary" disabled={!written || !online} onPress={submit} />
+          <IconButton label="Send" icon="send" ground="primary" disabled={!sendable} onPress={submit} />
         </Inline>
       </Stack>
     </View>
@@ -102,7 +104,5 @@ const useStyles = themedStyles((palette) => ({
   bar: { backgroundColor: palette.card, borderTopWidth: 1, borderTopColor: palette.line },
   content: { ...READABLE, padding: GAP.md },
   linked: { alignSelf: 'flex-start' },
-  sizer: { flex: 1, maxHeight: 140, overflow: 'hidden' },
-  mirror: { opacity: 0, paddingVertical: 13, lineHeight: 22 },
-  input: { position: 'absolute', inset: 0, width: '100%', height: '100%', lineHeight: 22, textAlignVertical: 'top' },
+  input: { maxHeight: 140 },
 }));
