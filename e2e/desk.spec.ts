@@ -1,7 +1,7 @@
 import { pdfFile, pngFile } from '../dev/testing/files';
-import { DESK, expect, test } from './support/test';
+import { DESK, expect, PHONE, test } from './support/test';
 
-test('back, forward and reload keep their place', async ({ legal, open }) => {
+test('back, forward, reload and a narrower window keep their place', async ({ legal, open }) => {
   const officer = await open(legal.officer, '/', DESK);
   await officer.sidebar.tap('Agenda');
   await officer.sidebar.tap('Legal Dept');
@@ -19,6 +19,11 @@ test('back, forward and reload keep their place', async ({ legal, open }) => {
   await officer.page.reload();
   await officer.sees('No documents yet');
   await expect(officer.page).toHaveTitle('Cases · Docketwell');
+
+  await officer.page.setViewportSize(PHONE.viewport);
+  await expect(officer.page).toHaveURL(new RegExp(`${legal.casePath}.section=documents`));
+  await officer.tap('Back');
+  await officer.sees('1 live');
 });
 
 test('a link outside one’s roles or records says so', async ({ server, legal, open }) => {
@@ -40,7 +45,9 @@ test('leaving a changed form asks first, whichever way one leaves', async ({ leg
     await expect(officer.field('Title')).toHaveValue('Half a thought');
     await expect(officer.page).toHaveURL(/case-form/);
   }
-  await officer.sidebar.tap('Inbox');
+  await officer.sidebar.control('Inbox').dblclick({ delay: 50 });
+  await officer.page.goBack();
+  await expect(officer.page).toHaveURL(/case-form/);
   await officer.tap('Discard');
   await officer.sees('Nothing in your inbox');
 });
@@ -66,6 +73,22 @@ test('the keyboard alone fills a form: a dialog holds and returns the focus, Esc
 
   await officer.field('Title').press('Enter');
   await officer.sees('C-2027-0002', 'Criminal');
+});
+
+test('a refused save scrolls to the field at fault', async ({ legal, open }) => {
+  const officer = await open(legal.officer, '/case-form', { viewport: { width: 360, height: 560 } });
+  await officer.fill({ 'First hearing date': '0027-03-01', Title: 'Customs appeal' });
+  await officer.tap('Save case');
+  await expect(officer.text('Enter a year from 1900 to 2199.')).toBeInViewport();
+});
+
+test('one long word stays on the screen, and so does what stands beside it', async ({ legal, open }) => {
+  const [title, courtRef] = ['W'.repeat(80), '9'.repeat(60)];
+  await legal.officer.post('/cases', { title, courtRef });
+  const officer = await open(legal.officer, '/cases', { viewport: { width: 360, height: 1200 } });
+  await expect(officer.text('Open')).toBeInViewport({ ratio: 1 });
+  await officer.tap(title);
+  await expect(officer.text(courtRef)).toBeInViewport({ ratio: 1 });
 });
 
 test('several files can be dropped on a case', async ({ legal, open }) => {

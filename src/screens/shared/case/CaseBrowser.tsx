@@ -1,13 +1,13 @@
 import type { Case } from '@docketwell/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactElement } from 'react';
+import { use, useEffect, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SearchField } from '../../../components/basics';
 import { CaseCard } from '../../../components/cases';
 import { Blank, type BlankProps } from '../../../components/feedback';
 import { PagedList, Screen } from '../../../components/layout';
 import { FILL } from '../../../constants/layout';
-import type { ListRead } from '../../../hooks/data/reads';
+import { InFrontContext, type ListRead } from '../../../hooks/data/reads';
 import type { Search } from '../../../hooks/useSettled';
 import { themedStyles, useAtDesk } from '../../../hooks/useTheme';
 import type { OpenCaseParams } from '../../../types/routes';
@@ -26,6 +26,14 @@ export function CaseBrowser({ cases, search, empty, mine, open, section, onOpen,
   const styles = useStyles();
   const navigation = useNavigation();
   const atDesk = useAtDesk();
+
+  // After a tablet is turned, or a desk's link is opened on a phone, the case gets a screen of its own.
+  const withoutPane = use(InFrontContext) && !atDesk;
+  useEffect(() => {
+    if (!withoutPane || !open) return;
+    onOpen({ open: undefined, section: undefined });
+    navigation.navigate('Case', { id: open, section });
+  }, [navigation, onOpen, open, section, withoutPane]);
 
   const noMatch: BlankProps = {
     icon: 'search',
