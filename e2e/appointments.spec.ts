@@ -85,7 +85,7 @@ test.describe('check 8: of two people who want the 09:00 slot, one is told "Slot
   });
 });
 
-test('a closed day offers the next free one, used-up insurance warns but books, and a booking can be cancelled', async ({
+test('booking starts on a free day and offers it from a closed one, warns of used-up insurance, and can be undone', async ({
   medical,
   open,
 }) => {
@@ -93,6 +93,8 @@ test('a closed day offers the next free one, used-up insurance warns but books, 
   const employee = await open(await medical.addEmployee({ insuranceLimit: '0' }), '/medical');
   await employee.tap('Book');
   await employee.tap('Clinic 1');
+  await expect(employee.control('Thursday 4 March', 'radio')).toBeChecked();
+  await employee.choose('Tuesday 2 March');
   await employee.sees(/insurance for 2027 is used up/, 'This provider is closed on that day.');
   await employee.tap('Next free day: Thu 4 Mar');
   await employee.choose('08:00');

@@ -11,25 +11,27 @@ import { useTask } from '../../hooks/useTask';
 import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useUser';
 import type { ScreenProps } from '../../types/routes';
-import { weekdayDate, withTime } from '../../utils/dates';
+import { longDate, weekdayDate, withTime } from '../../utils/dates';
 import { DateStrip } from './booking/DateStrip';
 import { ProviderChoice } from './booking/ProviderChoice';
 import { SlotChoice } from './booking/SlotChoice';
 
 interface Choice {
   provider: Provider | null;
-  date: CalendarDate;
+  /** Null stands for the first day with a free slot. */
+  day: CalendarDate | null;
   slot: Slot | null;
 }
 
 export function BookScreen({ navigation }: ScreenProps<'Book'>): ReactElement {
   const [{ book }, toast, today] = [useAppointmentWrites(), useToast(), useToday()];
   const [askForReminders] = useTask(useAskForReminders());
-  const [{ provider, date, slot }, setChoice] = useKeptState<Choice>('booking:choice', {
+  const [{ provider, day, slot }, setChoice] = useKeptState<Choice>('booking:choice', {
     provider: null,
-    date: today,
+    day: null,
     slot: null,
   });
+  const date = day ?? today;
   const insurance = useMedicalSummary(yearOf(date)).data?.insurance;
 
   const form = useAppForm({
@@ -43,11 +45,11 @@ export function BookScreen({ navigation }: ScreenProps<'Book'>): ReactElement {
       askForReminders();
     },
   });
-  const providerError = useField(form.field('providerId')).error;
-  const slotError = useField(form.field('start')).error;
+  const { error: providerError, register: registerProvider } = useField(form.field('providerId'));
+  const { error: slotError, register: registerSlot } = useField(form.field('start'));
 
   function choose(changes: Partial<Choice>): void {
-    const next = { provider, date, slot: null, ...changes };
+    const next = { provider, day, slot: null, ...changes };
     setChoice(next);
     form.set('providerId', next.provider?.id ?? '');
     form.set('start', next.slot?.start ?? '');
@@ -56,7 +58,8 @@ export function BookScreen({ navigation }: ScreenProps<'Book'>): ReactElement {
   return (
     <FormScreen
       title="Book appointment"
-      form={form}
+      // Looking at providers and times is nothing that could be lost.
+      form={{ ...form, changed: !!form.values.reason }}
       submitLabel={slot ? `Confirm ${withTime(weekdayDate(date, today), slot.time)}` : 'Confirm'}
     >
       {insurance && Number(insurance.remaining) === 0 && (
@@ -65,21 +68,22 @@ export function BookScreen({ navigation }: ScreenProps<'Book'>): ReactElement {
           message={`Your insurance for ${yearOf(date)} is used up. You can still book, but this visit may not be covered.`}
         />
       )}
-      <Field label="Provider" error={providerError}>
+      <Field label="Provider" register={registerProvider} error={providerError}>
         <ProviderChoice chosen={provider} onChoose={(chosen) => choose({ provider: chosen })} />
       </Field>
       {provider && (
         <>
-          <Field label="Date">
-            <DateStrip date={date} onChange={(day) => choose({ date: day })} />
+          <Field label="Date" hint={longDate(date)}>
+            <DateStrip date={date} onChange={(chosen) => choose({ day: chosen })} />
           </Field>
-          <Field label="Time" error={slotError}>
+          <Field label="Time" register={registerSlot} error={slotError}>
             <SlotChoice
               providerId={provider.id}
               date={date}
+              seeksFreeDay={!day}
               start={form.values.start}
               onChoose={(chosen) => choose({ slot: chosen })}
-              onDate={(day) => choose({ date: day })}
+              onDate={(chosen) => choose({ day: chosen })}
             />
           </Field>
           <TextField {...form.field('reason')} label="Reason" hint="Only you can read this." multiline />

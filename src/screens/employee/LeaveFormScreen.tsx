@@ -15,6 +15,7 @@ import { useMedicalSummary } from '../../hooks/data/benefits';
 import { useLeaveWrites, useOwnLeave } from '../../hooks/data/leave';
 import { useQueueUploads } from '../../hooks/data/uploads';
 import { useAppForm } from '../../hooks/useAppForm';
+import { useKeptState } from '../../hooks/useKeptInput';
 import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useUser';
 import type { ScreenProps } from '../../types/routes';
@@ -25,6 +26,7 @@ const schema = leaveInput.and(withAttachments);
 
 export function LeaveFormScreen({ navigation }: ScreenProps<'LeaveForm'>): ReactElement {
   const [writes, queue, toast, today] = [useLeaveWrites(), useQueueUploads(), useToast(), useToday()];
+  const [endChosen, setEndChosen] = useKeptState('leave:endChosen', false);
   const form = useAppForm({
     name: 'leave',
     schema,
@@ -62,9 +64,9 @@ export function LeaveFormScreen({ navigation }: ScreenProps<'LeaveForm'>): React
         <DateField
           {...form.field('startDate')}
           label="Start date"
-          onChoose={(date) => form.values.endDate || form.set('endDate', date)}
+          onChoose={(date) => endChosen || form.set('endDate', date)}
         />
-        <DateField {...form.field('endDate')} label="End date" />
+        <DateField {...form.field('endDate')} label="End date" onChoose={() => setEndChosen(true)} />
       </Columns>
       {summary?.sickDays && (
         <Card>

@@ -1,5 +1,5 @@
 import { FREE_DAY_SEARCH, refuse, SLOT_TAKEN, type CalendarDate, type DaySlots, type Slot } from '@docketwell/domain';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Button, Chip, Columns, Stack } from '../../../components/basics';
 import { Awaited, Callout } from '../../../components/feedback';
 import { useDaySlots } from '../../../hooks/data/providers';
@@ -17,14 +17,21 @@ const REASONS: Record<NonNullable<DaySlots['unavailable']>, string> = {
 interface Props {
   providerId: string;
   date: CalendarDate;
+  /** Moves on by itself from a day with nothing free. */
+  seeksFreeDay: boolean;
   start: string;
   onChoose(slot: Slot): void;
   onDate(date: CalendarDate): void;
 }
 
-export function SlotChoice({ providerId, date, start, onChoose, onDate }: Props): ReactElement {
+export function SlotChoice({ providerId, date, seeksFreeDay, start, onChoose, onDate }: Props): ReactElement {
   const day = useDaySlots(providerId, date);
   const [today, atDesk, online] = [useToday(), useAtDesk(), useOnline()];
+
+  const skipsTo = seeksFreeDay && day.data?.nextFreeDate;
+  useEffect(() => {
+    if (skipsTo) onDate(skipsTo);
+  }, [onDate, skipsTo]);
 
   return (
     <Awaited read={day}>
