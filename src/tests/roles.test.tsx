@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createCompany } from '../testing/company';
-import { launch, press, type } from '../testing/phone';
+import { launch, press, type, wait } from '../testing/phone';
 
 let company;
 beforeEach(() => {
@@ -148,4 +148,29 @@ test('an admin records an outcome, and the employee sees its cost and opens its 
   await press('Reports');
   await press('Knee scan');
   expect(screen.getByText('The pages of Ruling.pdf')).toBeVisible();
+});
+
+test('an admin is told while nobody can book', async () => {
+  await launch(company, company.admin);
+  await press('Admin');
+  await press('No provider to book with');
+  expect(screen.getByRole('button', { name: 'Add provider' })).toBeVisible();
+});
+
+test('an employee sees that a request has lost its approver', async () => {
+  await company.setBenefits();
+  await company.requestLeave('2027-03-08', '2027-03-09');
+  await company.admin.api.users.update(company.manager.id, { active: false });
+  const phone = await launch(company, company.employee);
+  await phone.openLink('/medical/leave');
+  expect(screen.getByText('No approver assigned')).toBeVisible();
+});
+
+test('a lawyer who is writing a procedure is told that the case was reassigned', async () => {
+  const legalCase = await company.openCase();
+  const phone = await launch(company, company.lawyer);
+  await phone.openLink(`/cases/${legalCase.id}/procedure`);
+  await company.reassign(legalCase);
+  await wait();
+  expect(screen.getByText('This case was reassigned')).toBeVisible();
 });

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { Card, Columns, Heading, IconTile, LinkTile, Row, RuledCard } from '../../components/basics';
 import { Unread } from '../../components/feedback';
 import { Header, HeroScreen } from '../../components/layout';
-import { useHomeCounts } from '../../hooks/data/accounts';
+import { useHomeCounts, useUsers } from '../../hooks/data/accounts';
+import { useProviders } from '../../hooks/data/providers';
 import { useAtDesk } from '../../hooks/useTheme';
 import type { ScreenProps } from '../../types/routes';
 
@@ -41,10 +42,26 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactElement 
 function Attention({ counts }: { counts: AdminCounts }): ReactElement {
   const { navigate } = useNavigation();
   const { outcomesDue, withoutBenefit, withoutManager, strandedRequests } = counts;
+  const alone = useUsers({ limit: 2 }).data?.length === 1;
+  const noProviders = useProviders({ limit: 1 }).data?.length === 0;
   return (
     <RuledCard>
-      {!Object.values(counts).some(Boolean) && (
+      {!alone && !noProviders && !Object.values(counts).some(Boolean) && (
         <Row leading={<IconTile icon="checkmark-circle" tint="green" />} title="Nothing needs attention" />
+      )}
+      {alone && (
+        <Row
+          leading={<IconTile icon="person-add" tint="blue" />}
+          title="Nobody else is invited yet"
+          onPress={() => navigate('Users')}
+        />
+      )}
+      {noProviders && (
+        <Row
+          leading={<IconTile icon="business" tint="amber" />}
+          title="No provider to book with"
+          onPress={() => navigate('Providers')}
+        />
       )}
       {outcomesDue > 0 && (
         <Row

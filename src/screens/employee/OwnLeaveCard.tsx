@@ -1,12 +1,14 @@
-import { certificateChangeProblem, leaveActionProblem, type LeaveRequest } from '@docketwell/domain';
+import { certificateChangeProblem, leaveActionProblem, NO_APPROVER, type LeaveRequest } from '@docketwell/domain';
 import type { ReactElement } from 'react';
 import { ButtonRow, Meta } from '../../components/basics';
 import { DocumentRow, UploadRow, useAttach } from '../../components/documents';
 import { LeaveCard } from '../../components/medical';
 import { useConfirm } from '../../components/sheets';
+import { useMedicalSummary } from '../../hooks/data/benefits';
 import { useLeaveWrites } from '../../hooks/data/leave';
 import { useUploads } from '../../hooks/data/uploads';
 import { useToast } from '../../hooks/useToast';
+import { useThisYear } from '../../hooks/useUser';
 import type { Destination } from '../../types/ui';
 
 export function certificateOf({ id, userId }: LeaveRequest): Destination {
@@ -18,6 +20,7 @@ export function OwnLeaveCard({ request }: { request: LeaveRequest }): ReactEleme
   const { id, userId, status, certificate } = request;
   const attach = useAttach(certificateOf(request));
   const uploads = useUploads({ leaveRequestId: id });
+  const stranded = useMedicalSummary(useThisYear()).data?.approverName === null;
   const takesCertificate = !certificate && uploads.length === 0 && status !== 'Cancelled';
 
   async function cancel(): Promise<void> {
@@ -38,7 +41,9 @@ export function OwnLeaveCard({ request }: { request: LeaveRequest }): ReactEleme
 
   return (
     <LeaveCard request={request}>
-      {status === 'Pending' && <Meta icon="person-outline" text={`With ${request.managerName}`} />}
+      {status === 'Pending' && (
+        <Meta shrinks icon="person-outline" text={stranded ? NO_APPROVER.message : `With ${request.managerName}`} />
+      )}
       {certificate && (
         <DocumentRow
           document={certificate}

@@ -13,7 +13,6 @@ import { AttachmentsField, withAttachments } from '../../components/documents';
 import { Callout } from '../../components/feedback';
 import { ChoiceField, DateField, FormScreen, TextField } from '../../components/forms';
 import { AwaitedScreen } from '../../components/layout';
-import { useCase } from '../../hooks/data/cases';
 import { useKeyDate } from '../../hooks/data/keyDates';
 import { useProcedure, useProcedureWrites } from '../../hooks/data/procedures';
 import { useQueueUploads } from '../../hooks/data/uploads';
@@ -24,6 +23,7 @@ import type { ScreenProps } from '../../types/routes';
 import { weekdayDate } from '../../utils/dates';
 import { dotted, optionsFrom } from '../../utils/text';
 import { changedFields } from '../../utils/values';
+import { AwaitedCase } from './case/AwaitedCase';
 
 const schema = procedureInput.and(withAttachments);
 
@@ -37,13 +37,13 @@ interface Props {
 
 export function ProcedureFormScreen({ route: { params } }: ScreenProps<'ProcedureForm'>): ReactElement {
   return (
-    <AwaitedScreen title="Procedure" read={useCase(params.caseId)}>
+    <AwaitedCase id={params.caseId} title="Procedure">
       {(legalCase) => {
         if (params.id) return <Editing title="Edit procedure" legalCase={legalCase} id={params.id} />;
         if (params.outcomeOf) return <Settling title="Record outcome" legalCase={legalCase} id={params.outcomeOf} />;
         return <ProcedureForm title="Add procedure" legalCase={legalCase} />;
       }}
-    </AwaitedScreen>
+    </AwaitedCase>
   );
 }
 

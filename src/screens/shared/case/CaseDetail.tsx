@@ -1,16 +1,16 @@
 import { CASE_SECTIONS, closedProblem, isNewFor, type Case, type CaseSection } from '@docketwell/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StatusPill } from '../../../components/basics';
 import { DropArea, useAttach } from '../../../components/documents';
-import { Blank, Unread } from '../../../components/feedback';
 import { Screen, type HeaderProps } from '../../../components/layout';
-import { useCase, useCaseWrites, useWholeCaseCached } from '../../../hooks/data/cases';
+import { useCaseWrites, useWholeCaseCached } from '../../../hooks/data/cases';
 import { useAtDesk } from '../../../hooks/useTheme';
 import { useUser } from '../../../hooks/useUser';
 import { useWhenSeen } from '../../../hooks/useWhenSeen';
 import type { Action } from '../../../types/ui';
 import { dotted, isolated } from '../../../utils/text';
+import { AwaitedCase } from './AwaitedCase';
 import { DocumentsSection } from './DocumentsSection';
 import { MessagesSection } from './MessagesSection';
 import { ProceduresSection } from './ProceduresSection';
@@ -28,24 +28,10 @@ interface Props extends Pick<HeaderProps, 'place'> {
 
 /** One case, for both legal roles: a screen of its own, or the pane beside a list. */
 export function CaseDetail(props: Props): ReactElement {
-  const read = useCase(props.id);
-  const [wasShown, setWasShown] = useState(false);
-  if (read.data && !wasShown) setWasShown(true);
-  if (read.data) return <Sections {...props} legalCase={read.data} />;
-
   return (
-    <Screen title="Case" place={props.place}>
-      {wasShown && read.problem?.status === 404 ? (
-        <Blank
-          icon="swap-horizontal"
-          tint="grey"
-          title="This case was reassigned"
-          detail="Another lawyer has it now, so it has been removed from this device."
-        />
-      ) : (
-        <Unread read={read} />
-      )}
-    </Screen>
+    <AwaitedCase id={props.id} title="Case" place={props.place}>
+      {(legalCase) => <Sections {...props} legalCase={legalCase} />}
+    </AwaitedCase>
   );
 }
 
