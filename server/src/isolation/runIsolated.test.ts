@@ -34,6 +34,11 @@ test('work that fails is an error, not an empty answer', async () => {
   await expect(run('throw new Error()')).rejects.toThrow('ended with 1');
 });
 
+test('work outlasts a signal that asks the server to stop', async () => {
+  const work = `process.kill(process.pid, 'SIGTERM'); process.kill(process.pid, 'SIGINT'); return { input }`;
+  expect(await run(work)).toEqual({ input: 'hello' });
+});
+
 test('runs of one kind take turns', async () => {
   const work =
     'const start = Date.now(); await new Promise((done) => setTimeout(done, 500)); return { start, end: Date.now() }';

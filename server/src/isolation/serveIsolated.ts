@@ -11,6 +11,8 @@ const WATCHDOG = `
 
 /** The other side of `runIsolated`: does the work within the limits, answers, and ends the process. */
 export async function serveIsolated<Input>(work: (input: Input) => Promise<object>): Promise<void> {
+  // Ctrl-C and most supervisors signal every process, but a stopping server waits for this answer.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
   const [{ input, limits }] = (await once(process, 'message')) as [Order<Input>];
   new Worker(WATCHDOG, { eval: true, workerData: limits, execArgv: [] });
   process.send?.(await work(input), () => process.exit());
