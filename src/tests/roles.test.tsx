@@ -174,3 +174,9 @@ test('a lawyer who is writing a procedure is told that the case was reassigned',
   await wait();
   expect(screen.getByText('This case was reassigned')).toBeVisible();
 });
+
+test('a case list that a link has filtered by status names that status', async () => {
+  const phone = await launch(company, company.officer);
+  await phone.openLink('/cases?status=Suspended');
+  expect(screen.getByRole('button', { name: 'Suspended' })).toBeVisible();
+});

@@ -29,7 +29,7 @@ export function Row({ leading, title, detail, brief, children, trailing, control
     <>
       {leading}
       <View style={FILL}>
-        <AppText type="strong" numberOfLines={3}>
+        <AppText type="strong" numberOfLines={onPress && 3}>
           {title}
         </AppText>
         {!!detail && (

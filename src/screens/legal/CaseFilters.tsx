@@ -5,7 +5,7 @@ import {
   caseFilter,
   type CaseCounts,
 } from '@docketwell/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Chip, Choices } from '../../components/basics';
 import { LawyerFilter } from '../../components/cases';
 import { SideScroll } from '../../components/layout';
@@ -35,6 +35,8 @@ export function totalOf(counts: CaseCounts): number {
 
 export function CaseFilters({ filter, counts, lawyerName, onChange }: Props): ReactElement {
   const { status, lawyerId, view, type, openedIn, closedIn } = filter;
+  // In the long row, a status that came with a link could lie out of sight.
+  const [cameWithStatus] = useState(!!status);
   const counted = orAll('All', optionsFrom(CASE_STATUS_LABELS)).map(({ value, label }) => ({
     value,
     label: counts ? `${label} ${(value ? counts[value] : totalOf(counts)).toLocaleString('en')}` : label,
@@ -69,7 +71,7 @@ export function CaseFilters({ filter, counts, lawyerName, onChange }: Props): Re
         value={view}
         onChange={(next) => onChange({ view: next })}
       />
-      {useAtDesk() ? (
+      {useAtDesk() || cameWithStatus ? (
         <FilterChip title="Status" options={orAll('All statuses', optionsFrom(CASE_STATUS_LABELS))} {...statusProps} />
       ) : (
         <Choices label="Status" layout="line" options={counted} {...statusProps} />

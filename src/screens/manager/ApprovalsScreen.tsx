@@ -1,6 +1,6 @@
 import { countOf, leaveActionProblem, yearOf, type LeaveRequest } from '@docketwell/domain';
 import type { ReactElement } from 'react';
-import { Button, Choices, Inline, Meta } from '../../components/basics';
+import { Button, ButtonRow, Choices, Inline, Meta } from '../../components/basics';
 import { DocumentChip } from '../../components/documents';
 import { Callout, type BlankProps } from '../../components/feedback';
 import { PagedList, Screen } from '../../components/layout';
@@ -72,7 +72,7 @@ function ApprovalCard({ request }: { request: LeaveRequest }): ReactElement {
         </Inline>
       )}
       {!leaveActionProblem(user.id, 'withdraw', request) && (
-        <Button label="Withdraw approval" kind="soft" compact onPress={() => askWhy('withdraw')} />
+        <ButtonRow actions={[{ label: 'Withdraw approval', onPress: () => askWhy('withdraw') }]} />
       )}
     </LeaveCard>
   );

@@ -22,7 +22,7 @@ const KINDS: Record<NoticeKind, Look & { title(detail: string, name: string | nu
   document_added: { icon: 'document-text', tint: 'red', title: () => 'Document added' },
   message_sent: { icon: 'chatbubble', tint: 'blue', title: () => 'New message' },
   leave_requested: { icon: 'bed', tint: 'amber', title: () => 'Leave request to decide' },
-  leave_decided: { icon: 'checkmark-done', tint: 'green', title: (status) => `Your leave was ${status.toLowerCase()}` },
+  leave_decided: { icon: 'bed', tint: 'teal', title: (status) => `Your leave was ${status.toLowerCase()}` },
   report_ready: { icon: 'medkit', tint: 'green', title: () => 'Your report is ready' },
   appointment_cancelled: { icon: 'calendar', tint: 'red', title: () => 'Your appointment was cancelled' },
   email_changed: { icon: 'mail', tint: 'grey', title: () => 'Your e-mail address was changed' },
