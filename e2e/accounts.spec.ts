@@ -62,9 +62,9 @@ test('five wrong codes lock an address until an admin unlocks it', async ({ serv
   const wrongCode = server.mails.at(-1).text.includes('000000') ? '111111' : '000000';
   for (let guess = 0; guess < 5; guess++) {
     await locked.fill({ Code: wrongCode });
-    if (guess < 4) await expect(locked.field('Code')).toHaveValue('');
+    await expect(locked.field('Code')).toHaveValue('');
   }
-  await locked.sees(/wrong/);
+  await locked.sees('Too many wrong codes. Try again in 15 minutes.');
   await locked.tap('Use another e-mail');
   await locked.tap('Send code');
   await locked.sees(/Too many wrong codes/);

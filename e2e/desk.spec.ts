@@ -73,6 +73,10 @@ test('the keyboard alone fills a form: a dialog holds and returns the focus, Esc
 
   await officer.field('Title').press('Enter');
   await officer.sees('C-2027-0002', 'Criminal');
+
+  await officer.control('History').press('Enter');
+  await officer.control('Back').press('Enter');
+  await expect(officer.control('History')).toBeFocused();
 });
 
 test('a refused save scrolls to the field at fault', async ({ legal, open }) => {

@@ -116,10 +116,10 @@ export async function redeemCode(
   admit: (userId: string) => Promise<SignedIn>,
 ): Promise<SignedIn> {
   // A wrong guess must be counted, so it is refused only after its transaction has committed.
-  const signedIn = await services.db.transaction(async () => {
+  const outcome = await services.db.transaction(async (): Promise<SignedIn | Problem> => {
     const now = services.clock();
     const gate = await lockGate(services, email);
-    if (!gate) return null;
+    if (!gate) return WRONG_CODE;
     enforce(lockProblem(gate, now));
 
     const fresh = now.getTime() < unusedCodeSentMs(gate) + CODE_LIFE_MINUTES * MINUTE_MS;
@@ -133,9 +133,10 @@ export async function redeemCode(
       gate.set({ codeHash: null, wrongGuesses: 0, lockedUntil: new Date(now.getTime() + LOCK_MINUTES * MINUTE_MS) });
     }
     await gate.save();
-    return null;
+    // The guess that locks is still a wrong one, but its message tells of the lock.
+    return { ...WRONG_CODE, message: (lockProblem(gate, now) ?? WRONG_CODE).message };
   });
-  return signedIn ?? refuse(WRONG_CODE);
+  return 'user' in outcome ? outcome : refuse(outcome);
 }
 
 /** Whether the user `u` is locked by wrong codes or paused by unused ones. */
