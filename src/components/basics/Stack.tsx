@@ -10,12 +10,14 @@ interface Props extends ViewProps {
 }
 
 export function Stack({ gap = 'md', fill, style, ...rest }: Props): ReactElement {
-  return <View {...rest} style={[{ gap: GAP[gap] }, fill && styles.fill, style]} />;
+  return <View {...rest} style={[gaps[gap], fill && styles.fill, style]} />;
 }
 
 export function Inline({ wrap, gap = 'sm', style, ...rest }: Props & { wrap?: boolean }): ReactElement {
   return <Stack {...rest} gap={gap} style={[styles.inline, wrap && styles.wrap, style]} />;
 }
+
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(GAP).map(([name, gap]) => [name, { gap }])));
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

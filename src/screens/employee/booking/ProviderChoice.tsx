@@ -17,7 +17,7 @@ interface Props {
 export function ProviderChoice({ chosen, onChoose }: Props): ReactElement {
   const [type, setType] = useState<ProviderType>(chosen?.type ?? 'clinic');
   const search = useSearch();
-  const providers = useProviders({ type, q: search.q });
+  const providers = useProviders({ type, q: search.q, limit: SEARCHABLE_FROM });
   const searching = !!search.typed || !!search.q;
 
   function chooseType(next: ProviderType): void {
