@@ -5,7 +5,6 @@ import type { AppScope } from '../../stores/context';
 
 /** Ties the app to its device and its sign-in for as long as it runs. */
 export function useAppLifecycle({ api, device, session }: AppScope): void {
-
   useEffect(() => {
     const { start, follow } = session.getState();
     onlineManager.setEventListener(device.watchOnline);
