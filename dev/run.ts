@@ -20,7 +20,7 @@ function printWelcome({ ports, lanAddress }: DevOptions, { logins }: DevServer):
   for (const { email, fullName, roles } of logins) {
     console.log(`  ${email.padEnd(22)}${fullName.padEnd(16)}${roles.map((role) => ROLE_LABELS[role]).join(', ')}`);
   }
-  console.log('\nThe first page takes about half a minute to bundle. Ctrl-C stops everything.\n');
+  console.log('\nThe first page takes a minute or two to bundle. Ctrl-C stops everything.\n');
 }
 
 // Copied before `.env` is loaded: that file holds production's settings, and only its database server is used here.
