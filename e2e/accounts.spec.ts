@@ -1,16 +1,9 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
+import { portInLog } from '../dev/server/portInLog';
 import { createSite } from '../dev/testing/testServer';
 import { handsOn } from './support/hands';
 import { DESK, expect, signIn, test } from './support/test';
-
-async function portOf(serverProcess) {
-  for await (const line of createInterface(serverProcess.stdout)) {
-    const { port } = JSON.parse(line);
-    if (port) return port;
-  }
-}
 
 test('check 1: on a new installation, the admin invites a lawyer, who signs in to one tile and no cases', async ({
   visit,
@@ -22,7 +15,7 @@ test('check 1: on a new installation, the admin invites a lawyer, who signs in t
   const stopped = once(serverProcess, 'exit');
 
   try {
-    const origin = `http://localhost:${await portOf(serverProcess)}`;
+    const origin = `http://localhost:${await portInLog(serverProcess.stdout)}`;
     serverProcess.stdout.resume();
     const admin = await visit(origin);
     await signIn(admin, 'ada@example.com', mailbox.mails);

@@ -44,6 +44,11 @@ export interface AgendaLeave extends Dated, LeaveDates {
 
 export type AgendaItem = AgendaKeyDate | AgendaAppointment | AgendaLeave;
 
+/** Asked of the date, since a cached item's own flag may be days old. */
+export function isOverdue({ kind, date }: Pick<AgendaItem, 'kind' | 'date'>, today: CalendarDate): boolean {
+  return kind === 'key_date' && date < today;
+}
+
 /** A day that has something on it, for the month's dots. */
 export interface AgendaDay {
   date: CalendarDate;

@@ -1,3 +1,4 @@
+import { isOverdue } from '@docketwell/domain';
 import { useState, type ReactElement } from 'react';
 import { Choices, Heading } from '../../components/basics';
 import { LawyerFilter } from '../../components/cases';
@@ -31,7 +32,7 @@ export function AgendaScreen(): ReactElement {
         <PagedList
           key={lawyerId}
           list={ahead}
-          groupOf={({ kind, date }) => (kind === 'key_date' && date < today ? 'Overdue' : dayName(date, today))}
+          groupOf={(item) => (isOverdue(item, today) ? 'Overdue' : dayName(item.date, today))}
           empty={{
             icon: 'calendar',
             title: 'Nothing on the agenda',
@@ -42,7 +43,7 @@ export function AgendaScreen(): ReactElement {
         </PagedList>
       ) : (
         <ScrollBody>
-          {ahead.data?.some(({ kind, date }) => kind === 'key_date' && date < today) && (
+          {ahead.data?.some((item) => isOverdue(item, today)) && (
             <Callout
               kind="warning"
               icon="alarm"

@@ -1,4 +1,4 @@
-import type { AgendaItem, AgendaKeyDate } from '@docketwell/domain';
+import { isOverdue, type AgendaItem, type AgendaKeyDate } from '@docketwell/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { DateTile, Inline, Meta, Pill, RowCard, StatusPill } from '../../../components/basics';
@@ -43,7 +43,7 @@ export function AgendaCard({ item }: { item: AgendaItem }): ReactElement {
 function CaseDate({ item }: { item: AgendaKeyDate }): ReactElement {
   const { navigate } = useNavigation();
   const [today, user] = [useToday(), useUser()];
-  const [overdue, somebodyElses] = [item.date < today, item.lawyerId !== user.id];
+  const [overdue, somebodyElses] = [isOverdue(item, today), item.lawyerId !== user.id];
 
   return (
     <KeyDateCard

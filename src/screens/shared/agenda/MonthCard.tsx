@@ -1,4 +1,4 @@
-import { plusDays, WEEKDAY_LABELS, weekdayOf, type AgendaItem, type CalendarDate } from '@docketwell/domain';
+import { isOverdue, plusDays, WEEKDAY_LABELS, weekdayOf, type AgendaItem, type CalendarDate } from '@docketwell/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, IconButton, Inline, Touchable } from '../../../components/basics';
@@ -74,7 +74,7 @@ function Day({
   onPress(): void;
 }): ReactElement {
   const [palette, today] = [usePalette(), useToday()];
-  const dots = new Set(kinds.map((kind) => (kind === 'key_date' && date < today ? 'red' : AGENDA_TINTS[kind])));
+  const dots = new Set(kinds.map((kind) => (isOverdue({ kind, date }, today) ? 'red' : AGENDA_TINTS[kind])));
   return (
     <Touchable
       role="radio"
